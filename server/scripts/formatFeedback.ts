@@ -13,5 +13,5 @@ function escapeControlCharacters(line: string): string {
 /** Formats a row for a terminal. Text lines are indented so that none can pass as a heading. */
 export function formatFeedback({ id, createdAt, text }: Feedback): string {
   const lines = text.split(/\r?\n/).map(line => `  ${escapeControlCharacters(line)}`);
-  return [`#${String(id)} ${createdAt.toISOString()}`, ...lines].join('\n');
+  return [`#${id} ${createdAt.toISOString()}`, ...lines].join('\n');
 }

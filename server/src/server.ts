@@ -38,7 +38,7 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
   await once(server.listen(config.PORT, config.HOST), 'listening');
 
   const { address, family, port } = server.address() as AddressInfo;
-  const url = `http://${family === 'IPv6' ? `[${address}]` : address}:${String(port)}`;
+  const url = `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
   return {
     url,
     close: async () => {

@@ -7,7 +7,7 @@ const MAX_DEVICE_FIELD_LENGTH = 100;
 
 const deviceFieldSchema = z
   .string()
-  .max(MAX_DEVICE_FIELD_LENGTH, `must have at most ${String(MAX_DEVICE_FIELD_LENGTH)} characters`)
+  .max(MAX_DEVICE_FIELD_LENGTH, `must have at most ${MAX_DEVICE_FIELD_LENGTH} characters`)
   .refine(
     value => !/[\p{Cc}\p{Zl}\p{Zp}]/u.test(value),
     'must not contain line breaks or control characters',
@@ -18,7 +18,7 @@ export const submissionSchema = z
   .strictObject({
     text: z
       .string()
-      .max(MAX_TEXT_LENGTH, `must have at most ${String(MAX_TEXT_LENGTH)} characters`)
+      .max(MAX_TEXT_LENGTH, `must have at most ${MAX_TEXT_LENGTH} characters`)
       .refine(text => text.trim() !== '', 'must not be blank')
       .refine(text => !text.includes('\0'), 'must not contain a NUL character')
       .openapi({ description: 'Not blank, and without NUL characters.' }),

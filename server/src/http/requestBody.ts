@@ -10,7 +10,7 @@ export const limitBodySize = bodyLimit({
   maxSize: MAX_BODY_BYTES,
   onError: () => {
     throw new HTTPException(413, {
-      message: `Request body exceeds ${String(MAX_BODY_BYTES)} bytes`,
+      message: `Request body exceeds ${MAX_BODY_BYTES} bytes`,
     });
   },
 });
