@@ -27,9 +27,11 @@ export async function startServerProcess(
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info', ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exitEvent = once(child, 'exit');
+  const terminateChild = () => child.kill('SIGTERM');
+  process.once('exit', terminateChild);
+  const exitEvent = once(child, 'exit').finally(() => process.off('exit', terminateChild));
   const stop = async () => {
-    child.kill('SIGTERM');
+    terminateChild();
     await exitEvent;
     return child.exitCode;
   };

@@ -4,7 +4,7 @@ import { startServer } from './server.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
-function waitForShutdownSignal(): Promise<NodeJS.Signals> {
+export function waitForShutdownSignal(): Promise<NodeJS.Signals> {
   // The listeners stay registered: under npm, Ctrl-C arrives from both the terminal and npm.
   return new Promise(resolve => {
     process.on('SIGINT', resolve).on('SIGTERM', resolve);
