@@ -14,13 +14,32 @@ const untranspiledPackages = [
   'immer',
 ];
 
-module.exports = {
+const modulePathIgnorePatterns = ['<rootDir>/server/'];
+
+const appProject = {
+  displayName: 'app',
   preset: 'jest-expo/ios',
   resolver: 'react-native-reanimated/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup', './jest.setup.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./jest.setup.js'],
   testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
-  modulePathIgnorePatterns: ['<rootDir>/server/'],
+  testPathIgnorePatterns: ['<rootDir>/__tests__/dev/'],
+  modulePathIgnorePatterns,
+  // The React Native build of axios needs XMLHttpRequest, which has no network under Jest.
+  moduleNameMapper: { '^axios$': require.resolve('axios') },
   transformIgnorePatterns: [`node_modules/(?!${untranspiledPackages.join('|')})`],
+};
+
+// The vault server needs Node's own fetch classes, which the Expo preset replaces.
+const devProject = {
+  displayName: 'dev',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/__tests__/dev/**/*.test.ts'],
+  modulePathIgnorePatterns,
+};
+
+module.exports = {
+  projects: [appProject, devProject],
   // The first test of a screen suite also transforms React Native.
   testTimeout: 60_000,
 };

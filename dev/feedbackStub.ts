@@ -1,7 +1,6 @@
-import { once } from 'node:events';
-import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
+import { startLoopbackServer, type LoopbackServer } from './loopbackServer';
 
 export interface FeedbackStubResponse {
   status?: number;
@@ -15,12 +14,10 @@ export interface RecordedRequest {
   body: unknown;
 }
 
-export interface FeedbackStub {
-  url: string;
+export interface FeedbackStub extends LoopbackServer {
   requests: RecordedRequest[];
   /** Applies to every later request. The default is 204 with no delay. */
   setResponse(response: FeedbackStubResponse): void;
-  close(): Promise<void>;
 }
 
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*', 'Access-Control-Allow-Headers': '*' };
@@ -50,21 +47,11 @@ export async function startFeedbackStub(
     response.on('close', () => clearTimeout(timer));
   }
 
-  const server = createServer((request, response) => {
-    handleRequest(request, response).catch(() => response.writeHead(400, CORS_HEADERS).end());
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    ...(await startLoopbackServer(handleRequest)),
     requests,
     setResponse(response) {
       scriptedResponse = response;
-    },
-    async close() {
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
     },
   };
 }

@@ -1,0 +1,38 @@
+import type { VaultFileSystem } from '../../src/services/fileSystem';
+import type { PreviewServices } from '../browser/previewServices';
+import { addCloudFiles, delayReads, failWrites, loseAccessUntilPick } from './fileSystemScenarios';
+
+type Scenario = (services: PreviewServices) => void;
+
+function wrapFileSystem(wrap: (fileSystem: VaultFileSystem) => VaultFileSystem): Scenario {
+  return services => {
+    services.fileSystem = wrap(services.fileSystem);
+  };
+}
+
+/** The names that `?scenario=` accepts. Each changes the stand-ins before the app starts. */
+const SCENARIOS: Record<string, Scenario> = {
+  offline: ({ device }) => device.setOnline(false),
+  'permission-denied': ({ calendar, reminders, speech }) => {
+    for (const gate of [calendar, reminders, speech]) gate.setPermission('denied');
+  },
+  'download-failed': wrapFileSystem(addCloudFiles),
+  'access-lost': wrapFileSystem(loseAccessUntilPick),
+  'write-failed': wrapFileSystem(failWrites),
+  'slow-scan': wrapFileSystem(delayReads),
+  'reminders-empty': ({ reminders }) => reminders.setReminders([]),
+  'reminders-failed': ({ reminders }) => {
+    reminders.listIncompleteReminders = () => Promise.reject(new Error('Reminder fetch failed'));
+  },
+};
+
+export function applyScenarios(services: PreviewServices, names: string[]): void {
+  for (const name of names.filter(Boolean)) {
+    const applyScenario = SCENARIOS[name];
+    if (!applyScenario) {
+      const knownNames = Object.keys(SCENARIOS).join(', ');
+      throw new Error(`Unknown scenario "${name}", expected one of: ${knownNames}`);
+    }
+    applyScenario(services);
+  }
+}

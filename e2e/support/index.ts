@@ -1,0 +1,5 @@
+export { expect } from '@playwright/test';
+export { captureScreen } from './captureScreen';
+export { test } from './fixtures';
+export { dragTo, swipeBy } from './gestures';
+export { chooseFolder, launchApp, openVault } from './navigation';
