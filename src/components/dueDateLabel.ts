@@ -1,0 +1,20 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+const DAYS_PER_WEEK = 7;
+
+/** Both dates are `YYYY-MM-DD`. An overdue date reads as "Since …", never as a warning. */
+export function formatDueDate(dueDate: string, currentDate: string): string {
+  const due = parseISO(dueDate);
+  const today = parseISO(currentDate);
+  const dayCount = differenceInCalendarDays(due, today);
+  const isSameYear = due.getFullYear() === today.getFullYear();
+
+  if (dayCount === 0) return 'Today';
+  if (dayCount === 1) return 'Tomorrow';
+  if (dayCount > 1) return format(due, isSameYear ? 'EEE d MMM' : 'd MMM yyyy');
+  if (dayCount === -1) return 'Since yesterday';
+  if (dayCount > -DAYS_PER_WEEK) return `Since ${format(due, 'EEEE')}`;
+  return `Since ${format(due, isSameYear ? 'd MMM' : 'd MMM yyyy')}`;
+}

@@ -1,0 +1,46 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { WelcomeScreen } from '../screens/WelcomeScreen';
+import { useAppSelector } from '../store/hooks';
+import { useTheme } from '../theme';
+import { selectHasVaultAccess } from '../vault/selectors';
+import { navigationRef } from './navigationRef';
+import { ScreenLayout, SheetLayout } from './ScreenLayout';
+import { getNavigationTheme, getStackOptions, getTabsOptions } from './screenOptions';
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator() {
+  const theme = useTheme();
+  const hasVaultAccess = useAppSelector(selectHasVaultAccess);
+  return (
+    <NavigationContainer ref={navigationRef} theme={getNavigationTheme(theme)}>
+      <Stack.Navigator
+        screenOptions={getStackOptions(theme)}
+        screenLayout={({ children, options }) =>
+          options.presentation === 'formSheet' ? (
+            <SheetLayout>{children}</SheetLayout>
+          ) : (
+            <ScreenLayout>{children}</ScreenLayout>
+          )
+        }
+      >
+        {hasVaultAccess ? (
+          <>
+            {/* Each tab has a layout of its own. */}
+            <Stack.Screen
+              name="Tabs"
+              component={TabNavigator}
+              options={getTabsOptions}
+              layout={({ children }) => children}
+            />
+          </>
+        ) : (
+          <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ headerShown: false }} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
