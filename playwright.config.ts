@@ -1,11 +1,12 @@
 import fs from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
+import { environment } from './dev/environment';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser'];
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const { CHROMIUM_PATH, PATH = '' } = environment;
   const executablePath =
     CHROMIUM_PATH ??
     PATH.split(delimiter)
@@ -22,20 +23,20 @@ function parseViewport(size: string) {
 }
 
 // Playwright empties outputDir on start, so each run has its own. Workers inherit the variable.
-process.env.E2E_RUN_ID ??= String(process.pid);
+environment.E2E_RUN_ID ??= String(process.pid);
 
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
-  outputDir: `test-results/run-${process.env.E2E_RUN_ID}`,
+  outputDir: `test-results/run-${environment.E2E_RUN_ID}`,
   fullyParallel: true,
-  forbidOnly: Boolean(process.env.CI),
+  forbidOnly: Boolean(environment.CI),
   workers: 2,
   timeout: 60_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
   use: {
     launchOptions: { executablePath: findChromium() },
-    viewport: parseViewport(process.env.VIEWPORT ?? '390x844'),
+    viewport: parseViewport(environment.VIEWPORT ?? '390x844'),
     hasTouch: true,
     isMobile: true,
     locale: 'en-GB',

@@ -1,13 +1,14 @@
 import fs from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
+import { environment } from './environment';
 import { copySampleVault } from './sampleVault';
 import { startVaultServer } from './vault-server/server';
 
 const REPOSITORY_DIRECTORY = dirname(__dirname);
 
 function readPort(variableName: string, defaultPort: number): number {
-  const value = process.env[variableName];
+  const value = environment[variableName];
   if (!value) return defaultPort;
   if (!/^\d+$/.test(value) || Number(value) > 65_535) {
     throw new Error(`${variableName} must be a port number, received "${value}"`);
@@ -16,7 +17,7 @@ function readPort(variableName: string, defaultPort: number): number {
 }
 
 function prepareVaultDirectory(): string {
-  const { VAULT_DIRECTORY, INIT_CWD = '.' } = process.env;
+  const { VAULT_DIRECTORY, INIT_CWD = '.' } = environment;
   if (VAULT_DIRECTORY) {
     const directory = resolve(INIT_CWD, VAULT_DIRECTORY);
     if (!fs.statSync(directory, { throwIfNoEntry: false })?.isDirectory()) {
