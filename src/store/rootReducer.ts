@@ -1,0 +1,32 @@
+import { combineReducers, type Reducer } from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
+import { rewardSlice } from '../reward/rewardSlice';
+import type { Services } from '../services';
+import { reduceScan } from '../vault/scanReducer';
+import { vaultSlice } from '../vault/vaultSlice';
+import { createScanPersistConfig } from './scanPersistence';
+import { settingsSlice } from './settingsSlice';
+import { toastSlice } from './toastSlice';
+
+/** The format of settings and drafts. A change to it needs a new number and a migration. */
+const STATE_VERSION = 1;
+
+export function createRootReducer({ storage, scanStorage }: Services) {
+  /** Each slice has a key of its own, so that damage to one costs no other. */
+  function persistSlice<State>(
+    { name, reducer }: { name: string; reducer: Reducer<State> },
+    whitelist?: (keyof State & string)[],
+  ) {
+    // With a timeout, a slow read would be followed by a write of the defaults.
+    const config = { key: name, version: STATE_VERSION, storage, whitelist, timeout: 0 };
+    return persistReducer(config, reducer);
+  }
+
+  return combineReducers({
+    reward: persistSlice(rewardSlice, ['date', 'completedTextHashes']),
+    scan: persistReducer(createScanPersistConfig(scanStorage), reduceScan),
+    settings: persistSlice(settingsSlice),
+    toast: toastSlice.reducer,
+    vault: persistSlice(vaultSlice, ['directory', 'lastScanAt']),
+  });
+}

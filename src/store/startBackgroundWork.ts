@@ -1,0 +1,19 @@
+import type { Persistor } from 'redux-persist';
+import type { AppStore } from '.';
+import type { Services } from '../services';
+import type { Unsubscribe } from '../services/subscription';
+import { startVaultSync } from '../vault/startVaultSync';
+
+/** Starts the work that belongs to no screen. Call it after the store has been rehydrated. */
+export function startBackgroundWork(
+  { store, persistor }: { store: AppStore; persistor: Persistor },
+  services: Services,
+): Unsubscribe {
+  const subscriptions = [
+    startVaultSync(store, services),
+    services.lifecycle.subscribe(state => {
+      if (state === 'background') void persistor.flush();
+    }),
+  ];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}

@@ -1,0 +1,48 @@
+import type { VaultDirectory } from '../services/fileSystem';
+import type { AppThunk } from '../store';
+import { scanVault } from './scanVault';
+import { accessLost, accessRestored, directoryChanged, scanFailed } from './vaultSlice';
+
+/** Opens the directory behind the stored bookmark, then scans it. */
+export function restoreVault(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services, writeQueue }) => {
+    // Queued, so that a tick on the saved scan waits until access is restored.
+    const access = await writeQueue
+      .enqueue(() => services.fileSystem.restoreAccess())
+      .catch(() => null);
+    if (access === null) {
+      dispatch(scanFailed());
+    } else if (access.status === 'ok') {
+      dispatch(accessRestored(access.directory));
+      await dispatch(scanVault());
+    } else if (getState().vault.directory !== null) {
+      dispatch(accessLost());
+    }
+  };
+}
+
+/** Shows the system picker. Resolves as soon as the scan has started. */
+export function chooseDirectory(): AppThunk<Promise<'chosen' | 'cancelled' | 'failed'>> {
+  return async (dispatch, getState, { services }) => {
+    let directory: VaultDirectory | null;
+    try {
+      directory = await services.fileSystem.pickDirectory();
+    } catch {
+      return 'failed';
+    }
+    if (directory === null) return 'cancelled';
+    const isSameDirectory = directory.id === getState().vault.directory?.id;
+    dispatch(isSameDirectory ? accessRestored(directory) : directoryChanged(directory));
+    void dispatch(scanVault());
+    return 'chosen';
+  };
+}
+
+/** Starts or retries the download of a note or an image. */
+export function downloadFile(path: string): AppThunk<Promise<void>> {
+  return async (dispatch, _, { services }) => {
+    // The scan reports the outcome, a refused request included.
+    await services.fileSystem.requestDownloads([path]).catch(() => undefined);
+    await dispatch(scanVault());
+  };
+}
