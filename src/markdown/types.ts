@@ -25,7 +25,7 @@ export interface ParsedTask {
   flag: TaskFlag;
   /** Raw Markdown; empty when the task has no note. */
   note: string;
-  /** Decoded paths and wiki embed names, as `resolveImagePath` takes them. */
+  /** Decoded paths, and wiki embeds as `[[name.png]]`, as `resolveImagePath` takes them. */
   images: string[];
   /** The http and https URLs of the text and the note. */
   links: string[];
@@ -69,3 +69,22 @@ export interface ContentChange {
   before: string;
   after: string;
 }
+
+export interface InlineSpan {
+  text: string;
+  isBold: boolean;
+  isItalic: boolean;
+  isCode: boolean;
+  isStruck: boolean;
+  isWikiLink: boolean;
+  /** An http or https URL; null for plain text and for any other link. */
+  url: string | null;
+}
+
+/** Line breaks inside a block are `\n` characters in its spans. */
+export type NoteBlock =
+  | { type: 'paragraph' | 'quote'; spans: InlineSpan[] }
+  | { type: 'heading'; level: number; spans: InlineSpan[] }
+  /** `marker` is `•` or a number such as `2.`, and empty for an item's later paragraphs. */
+  | { type: 'listItem'; marker: string; depth: number; spans: InlineSpan[] }
+  | { type: 'code'; text: string };

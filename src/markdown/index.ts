@@ -1,0 +1,12 @@
+export { applyTaskEdit } from './applyTaskEdit';
+export { type EditRefusalReason, EditRefusedError } from './errors';
+export { extractTaskBlock } from './extractTaskBlock';
+export { isEditTargetUnchanged } from './isEditTargetUnchanged';
+export { parseDocument } from './parseDocument';
+export { getPlainText, parseInline } from './parseInline';
+export { parseNote } from './parseNote';
+export { hasUnsupportedRepeatRule } from './repeatRule';
+export { resolveImagePath } from './resolveImagePath';
+export { revertChange } from './revertChange';
+export { MAX_TASK_TEXT_LENGTH, moveOverflowToNote } from './textLimit';
+export * from './types';

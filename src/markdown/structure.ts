@@ -1,0 +1,106 @@
+import { type ExcludedRanges, findExcludedRanges } from './excludedRanges';
+import { EditRefusedError } from './errors';
+import { findBodyStart } from './frontmatter';
+import { BLANK, closeContainers, type Container, countColumns, readPrefix } from './indentation';
+import { TASK_PREFIX } from './patterns';
+
+/** A task line and the deeper lines after it. */
+export interface TaskBlock extends Container {
+  lineIndex: number;
+  /** Exclusive; subtasks are inside, trailing blank lines are not. */
+  endLineIndex: number;
+  indent: number;
+  depth: number;
+  parent: TaskBlock | null;
+  /** Offset in the task line of the first character after the checkbox and its whitespace. */
+  bodyOffset: number;
+  /** The lines that belong to no subtask, from the first non-blank one to the last. */
+  noteLineIndexes: number[];
+}
+
+export interface Structure extends ExcludedRanges {
+  lines: string[];
+  /** The first line after the frontmatter. */
+  bodyStart: number;
+  blocks: TaskBlock[];
+  /** For each non-blank line, the line of the innermost other task that holds it, or -1. */
+  ownerIndexes: Int32Array;
+  isTask: Uint8Array;
+}
+
+function createBlock(
+  line: string,
+  lineIndex: number,
+  bodyOffset: number,
+  parent: TaskBlock | null,
+): TaskBlock {
+  const { quoteDepth, whitespace } = readPrefix(line);
+  const indent = countColumns(whitespace);
+  return {
+    lineIndex,
+    endLineIndex: lineIndex + 1,
+    quoteDepth,
+    indent,
+    minimumIndent: indent + 1,
+    depth: parent ? parent.depth + 1 : 0,
+    parent,
+    bodyOffset,
+    noteLineIndexes: [],
+  };
+}
+
+/** Finds the tasks and the lines that each one holds, without reading their fields. */
+export function scanStructure(lines: string[], bodyStart = findBodyStart(lines)): Structure {
+  const { isExcluded, unclosedRanges } = findExcludedRanges(lines, bodyStart);
+  const ownerIndexes = new Int32Array(lines.length).fill(-1);
+  const isTask = new Uint8Array(lines.length);
+  const blocks: TaskBlock[] = [];
+  const openBlocks: TaskBlock[] = [];
+  let blankRunStart = bodyStart;
+
+  for (let index = bodyStart; index < lines.length; index++) {
+    const line = lines[index] ?? '';
+    if (openBlocks.length > 0 && closeContainers(openBlocks, line) === BLANK) continue;
+
+    const owner = openBlocks[openBlocks.length - 1] ?? null;
+    const taskPrefix = isExcluded[index] || !line.includes(']') ? null : TASK_PREFIX.exec(line);
+    if (owner) {
+      ownerIndexes[index] = owner.lineIndex;
+      owner.endLineIndex = index + 1;
+      // Blank lines count only between note lines; those after the last are trimmed below.
+      const firstIndex = owner.noteLineIndexes.length > 0 ? blankRunStart : index;
+      const endIndex = taskPrefix ? index : index + 1;
+      for (let next = firstIndex; next < endIndex; next++) owner.noteLineIndexes.push(next);
+    }
+    if (taskPrefix) {
+      const block = createBlock(line, index, taskPrefix[0].length, owner);
+      isTask[index] = 1;
+      blocks.push(block);
+      openBlocks.push(block);
+    }
+    blankRunStart = index + 1;
+  }
+
+  // In reverse, so that each block's end is final before it extends its parent.
+  for (const { parent, endLineIndex, noteLineIndexes } of [...blocks].reverse()) {
+    if (parent && endLineIndex > parent.endLineIndex) parent.endLineIndex = endLineIndex;
+    while (ownerIndexes[noteLineIndexes[noteLineIndexes.length - 1] ?? -1] === -1) {
+      noteLineIndexes.pop();
+    }
+  }
+  return { lines, bodyStart, blocks, ownerIndexes, isTask, isExcluded, unclosedRanges };
+}
+
+export function findBlock(structure: Structure, lineIndex: number): TaskBlock | undefined {
+  return structure.blocks.find(block => block.lineIndex === lineIndex);
+}
+
+export function requireBlock(structure: Structure, lineIndex: number): TaskBlock {
+  const block = findBlock(structure, lineIndex);
+  if (!block) throw new EditRefusedError('taskNotFound');
+  return block;
+}
+
+export function getBlockLines({ lines }: Structure, block: TaskBlock): string[] {
+  return lines.slice(block.lineIndex, block.endLineIndex);
+}
