@@ -27,6 +27,8 @@ const appProject = {
   modulePathIgnorePatterns,
   // The React Native build of axios needs XMLHttpRequest, which has no network under Jest.
   moduleNameMapper: { '^axios$': require.resolve('axios') },
+  // The preset does not transform .mjs files, which Lucide's icons are.
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${untranspiledPackages.join('|')})`],
 };
 
