@@ -10,8 +10,8 @@ import { startLoopbackServer } from '../../dev/loopbackServer';
 
 async function exportPreview(outputDirectory: string): Promise<void> {
   const options = ['--platform', 'web', '--no-minify', '--output-dir', outputDirectory];
-  await promisify(execFile)('npx', ['expo', 'export', 'dev', ...options], {
-    cwd: join(__dirname, '..', '..'),
+  await promisify(execFile)('npx', ['expo', 'export', ...options], {
+    cwd: join(__dirname, '..', '..', 'dev'),
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
 }
