@@ -21,7 +21,7 @@ export type RootStackParamList = {
   TaskDetail: TaskParams;
   MoveTask: TaskParams;
   FlagPicker: TaskParams;
-  PictureViewer: TaskParams & { imageIndex: number };
+  PictureViewer: { fileId: string; title: string; images: string[]; imageIndex: number };
   Capture: undefined;
   FileSetting: { setting: FileSettingName };
   FilterSettings: undefined;
