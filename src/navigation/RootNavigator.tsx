@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { DictationProvider } from '../dictation/DictationProvider';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useAppSelector } from '../store/hooks';
 import { useTheme } from '../theme';
@@ -18,6 +19,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer ref={navigationRef} theme={getNavigationTheme(theme)}>
       <Stack.Navigator
+        layout={({ children }) => <DictationProvider>{children}</DictationProvider>}
         screenOptions={getStackOptions(theme)}
         screenLayout={({ children, options }) =>
           options.presentation === 'formSheet' ? (

@@ -1,5 +1,6 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
+import { dictationSlice } from '../dictation/dictationSlice';
 import { rewardSlice } from '../reward/rewardSlice';
 import type { Services } from '../services';
 import { reduceScan } from '../vault/scanReducer';
@@ -23,6 +24,7 @@ export function createRootReducer({ storage, scanStorage }: Services) {
   }
 
   return combineReducers({
+    dictation: persistSlice(dictationSlice, ['hasShownDeniedNotice']),
     reward: persistSlice(rewardSlice, ['date', 'completedTextHashes']),
     scan: persistReducer(createScanPersistConfig(scanStorage), reduceScan),
     settings: persistSlice(settingsSlice),

@@ -1,0 +1,33 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { DraftField } from '../../dictation/useDraftField';
+import { spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { DraftChips } from './DraftChips';
+
+interface DraftPreviewsProps {
+  field: DraftField;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Goes under a field for new tasks: the chips of one task, or a line for each of several. */
+export function DraftPreviews({ field: { previews, keepPhrase }, style }: DraftPreviewsProps) {
+  const hasSeveralTasks = previews.length > 1;
+  const hasChips = previews.some(({ dueDate, flag }) => dueDate !== null || flag !== 'none');
+  if (!hasSeveralTasks && !hasChips) return null;
+  return (
+    <View style={[styles.list, style]}>
+      {previews.map((preview, previewIndex) => (
+        <View key={preview.segmentIndex} style={styles.preview}>
+          {hasSeveralTasks && (
+            <AppText variant="caption" color="textMuted" numberOfLines={2}>
+              {previewIndex + 1}. {preview.text}
+            </AppText>
+          )}
+          <DraftChips preview={preview} onKeepPhrase={keepPhrase} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: spacing.md }, preview: { gap: spacing.xs } });
