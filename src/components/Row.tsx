@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing, useIsLargeText, useTheme, type ColorName } from '../theme';
 import { AppPressable } from './AppPressable';
-import { AppText } from './AppText';
+import { AppText, type AppTextProps } from './AppText';
 import { RowSeparator } from './Card';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
@@ -13,9 +13,12 @@ export interface RowProps {
   icon?: IconName;
   /** Replaces `icon`. */
   leading?: ReactNode;
+  titleProps?: AppTextProps;
   /** The current setting, at the trailing edge. */
   value?: string;
   valueColor?: ColorName;
+  /** Replaces `value`. Both move below the title when the text is large. */
+  detail?: ReactNode;
   /** A control or indicator at the trailing edge. */
   trailing?: ReactNode;
   isDestructive?: boolean;
@@ -27,8 +30,10 @@ export function Row({
   subtitle,
   icon,
   leading,
+  titleProps,
   value,
   valueColor = 'textMuted',
+  detail,
   trailing,
   isDestructive = false,
 }: RowProps) {
@@ -50,7 +55,7 @@ export function Row({
       <RowSeparator inset={symbol ? sizes.rowTextInset : spacing.lg} />
       {symbol && <View style={styles.symbol}>{symbol}</View>}
       <View style={styles.text}>
-        <AppText color={isDestructive ? 'danger' : 'textPrimary'} numberOfLines={3}>
+        <AppText color={isDestructive ? 'danger' : 'textPrimary'} numberOfLines={3} {...titleProps}>
           {title}
         </AppText>
         {subtitle !== undefined && (
@@ -58,9 +63,9 @@ export function Row({
             {subtitle}
           </AppText>
         )}
-        {isLargeText && valueText}
+        {isLargeText && (detail ?? valueText)}
       </View>
-      {!isLargeText && valueText}
+      {!isLargeText && (detail ?? valueText)}
       {trailing}
     </View>
   );

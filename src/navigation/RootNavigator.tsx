@@ -1,13 +1,22 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { DictationProvider } from '../dictation/DictationProvider';
+import { FileSettingScreen } from '../screens/FileSettingScreen';
+import { FilterSettingsScreen } from '../screens/FilterSettingsScreen';
+import { SkippedFilesScreen } from '../screens/SkippedFilesScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useAppSelector } from '../store/hooks';
 import { useTheme } from '../theme';
 import { selectHasVaultAccess } from '../vault/selectors';
 import { navigationRef } from './navigationRef';
 import { ScreenLayout, SheetLayout } from './ScreenLayout';
-import { getNavigationTheme, getStackOptions, getTabsOptions } from './screenOptions';
+import {
+  getNavigationTheme,
+  getStackOptions,
+  getTabsOptions,
+  pushOptions,
+  sheetOptions,
+} from './screenOptions';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -38,6 +47,17 @@ export function RootNavigator() {
               options={getTabsOptions}
               layout={({ children }) => children}
             />
+            <Stack.Screen
+              name="SkippedFiles"
+              component={SkippedFilesScreen}
+              options={pushOptions}
+            />
+            <Stack.Screen
+              name="FilterSettings"
+              component={FilterSettingsScreen}
+              options={pushOptions}
+            />
+            <Stack.Screen name="FileSetting" component={FileSettingScreen} options={sheetOptions} />
           </>
         ) : (
           <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ headerShown: false }} />
