@@ -1,6 +1,7 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 import { dictationSlice } from '../dictation/dictationSlice';
+import { taskRowsSlice } from '../components/task/taskRowsSlice';
 import { rewardSlice } from '../reward/rewardSlice';
 import type { Services } from '../services';
 import { reduceScan } from '../vault/scanReducer';
@@ -28,6 +29,7 @@ export function createRootReducer({ storage, scanStorage }: Services) {
     reward: persistSlice(rewardSlice, ['date', 'completedTextHashes']),
     scan: persistReducer(createScanPersistConfig(scanStorage), reduceScan),
     settings: persistSlice(settingsSlice),
+    taskRows: taskRowsSlice.reducer,
     toast: toastSlice.reducer,
     vault: persistSlice(vaultSlice, ['directory', 'lastScanAt']),
   });

@@ -1,0 +1,56 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Task } from '../../vault/types';
+
+/** A completion whose row is still on screen, even where completed tasks are hidden. */
+export interface RecentTick {
+  tickId: string;
+  /** The task as it was before the tick. */
+  task: Task;
+  /** The tick created the next occurrence, which now has the task's id. */
+  isRepeating: boolean;
+  isExiting: boolean;
+}
+
+/** Keyed by task id. */
+export type RecentTicks = Record<string, RecentTick>;
+
+interface TaskRowsState {
+  recentTicks: RecentTicks;
+  /** The one row that may show its swipe actions. */
+  swipedTaskId: string | null;
+  /** The task that was toggled or swiped last, whose row a toast must not cover. */
+  lastUsedTaskId: string | null;
+}
+
+const initialState: TaskRowsState = { recentTicks: {}, swipedTaskId: null, lastUsedTaskId: null };
+
+export const taskRowsSlice = createSlice({
+  name: 'taskRows',
+  initialState,
+  reducers: {
+    tickUpdated(state, { payload: tick }: PayloadAction<RecentTick>) {
+      state.recentTicks[tick.task.id] = tick;
+    },
+    tickEnded(state, { payload: taskId }: PayloadAction<string>) {
+      delete state.recentTicks[taskId];
+    },
+    rowToggled(state, { payload: taskId }: PayloadAction<string>) {
+      state.swipedTaskId = null;
+      state.lastUsedTaskId = taskId;
+    },
+    rowSwiped(state, { payload: taskId }: PayloadAction<string>) {
+      state.swipedTaskId = taskId;
+      state.lastUsedTaskId = taskId;
+    },
+    swipeDismissed(state) {
+      state.swipedTaskId = null;
+    },
+  },
+});
+
+export const { rowSwiped, rowToggled, swipeDismissed, tickEnded, tickUpdated } =
+  taskRowsSlice.actions;
+
+export function selectRecentTicks({ taskRows }: { taskRows: TaskRowsState }): RecentTicks {
+  return taskRows.recentTicks;
+}

@@ -1,0 +1,51 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { toggleTask } from '../../reward/toggleTask';
+import type { AppThunk } from '../../store';
+import { selectFile, selectTask } from '../../vault/selectors';
+import type { Task } from '../../vault/types';
+import { rowToggled, selectRecentTicks, tickEnded, tickUpdated } from './taskRowsSlice';
+
+const EXIT_DELAY_MS = 1000;
+export const EXIT_DURATION_MS = 260;
+
+function waitForTimeout(durationMs: number): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, durationMs));
+}
+
+function completeRow(task: Task): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const getTaskCount = () => selectFile(getState(), task.fileId)?.tasks.length ?? 0;
+    const tick = { tickId: nanoid(), task, isRepeating: false, isExiting: false };
+    const isCurrentTick = () => selectRecentTicks(getState())[task.id]?.tickId === tick.tickId;
+    const previousTaskCount = getTaskCount();
+
+    dispatch(tickUpdated(tick));
+    const write = dispatch(toggleTask(task));
+    const isRepeating = getTaskCount() > previousTaskCount;
+    if (isRepeating) dispatch(tickUpdated({ ...tick, isRepeating }));
+    // False after a cancelled confirmation, a failed write or an undo.
+    const isCompleted = () =>
+      isRepeating
+        ? getTaskCount() > previousTaskCount
+        : selectTask(getState(), task.fileId, task.id)?.done === true;
+
+    await write;
+    if (isCompleted()) await waitForTimeout(EXIT_DELAY_MS);
+    if (isCompleted() && isCurrentTick()) {
+      dispatch(tickUpdated({ ...tick, isRepeating, isExiting: true }));
+      await waitForTimeout(EXIT_DURATION_MS);
+    }
+    if (isCurrentTick()) dispatch(tickEnded(task.id));
+  };
+}
+
+/** Toggles the task, and keeps a completion in `recentTicks` until its row has left. */
+export function toggleRow(task: Task): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    // A second tap would complete the next occurrence, which the row does not show yet.
+    if (selectRecentTicks(getState())[task.id]?.isRepeating) return;
+    dispatch(rowToggled(task.id));
+    if (task.done) dispatch(tickEnded(task.id));
+    await dispatch(task.done ? toggleTask(task) : completeRow(task));
+  };
+}
