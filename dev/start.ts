@@ -50,6 +50,8 @@ async function startDevelopmentServers(): Promise<void> {
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_NO_TYPESCRIPT_SETUP: '1',
+        // The preview listens on loopback only, so it is not announced to the local network.
+        EXPO_UNSTABLE_BONJOUR: '0',
         EXPO_PUBLIC_VAULT_SERVER_URL: vaultServer.url,
         EXPO_PUBLIC_FEEDBACK_API_URL: `http://127.0.0.1:${feedbackPort}`,
       },
