@@ -1,6 +1,7 @@
 import type { VaultFileSystem } from '../../src/services/fileSystem';
 import type { PreviewServices } from '../browser/previewServices';
 import { addCloudFiles, delayReads, failWrites, loseAccessUntilPick } from './fileSystemScenarios';
+import { speechScenarios } from './speechScenarios';
 
 type Scenario = (services: PreviewServices) => void;
 
@@ -16,6 +17,7 @@ const SCENARIOS: Record<string, Scenario> = {
   'permission-denied': ({ calendar, reminders, speech }) => {
     for (const gate of [calendar, reminders, speech]) gate.setPermission('denied');
   },
+  ...speechScenarios,
   'download-failed': wrapFileSystem(addCloudFiles),
   'access-lost': wrapFileSystem(loseAccessUntilPick),
   'write-failed': wrapFileSystem(failWrites),

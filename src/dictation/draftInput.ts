@@ -1,6 +1,6 @@
 import type { TaskDraft } from '../markdown/types';
 import { splitIntoSegments, type InputKind } from './commands';
-import { parseDraft, toTaskDraft, type ParsedDraft } from './parseDraft';
+import { parseDraft, toTaskDraft, type DraftOptions, type ParsedDraft } from './parseDraft';
 
 /** A date or flag phrase whose chip was removed from one segment. */
 export interface LiteralPhrase {
@@ -34,16 +34,16 @@ function getLiteralPhrases(input: DraftInput, segmentIndex: number): string[] {
     .map(literal => literal.phrase);
 }
 
+function getDraftOptions(input: DraftInput, segmentIndex: number): DraftOptions {
+  const literalPhrases = getLiteralPhrases(input, segmentIndex);
+  return { currentDate: input.entryDate, inputKind: input.inputKind, literalPhrases };
+}
+
 /** One preview for each task in the input, in order. */
 export function previewDrafts(input: DraftInput): DraftPreview[] {
-  const { text, inputKind, entryDate } = input;
-  return splitIntoSegments(text, inputKind)
+  return splitIntoSegments(input.text, input.inputKind)
     .map((segment, segmentIndex) => ({
-      ...parseDraft(segment.text, {
-        currentDate: entryDate,
-        inputKind,
-        literalPhrases: getLiteralPhrases(input, segmentIndex),
-      }),
+      ...parseDraft(segment.text, getDraftOptions(input, segmentIndex)),
       segmentIndex,
       source: segment.text,
       sourceStart: segment.start,
@@ -74,4 +74,23 @@ export function splitInput(input: DraftInput): DraftInput[] {
       phrase,
     })),
   }));
+}
+
+/** Whether no command has ended the draft, so that the next words will extend it. */
+export function isDraftOpen(input: DraftInput, preview: DraftPreview): boolean {
+  return preview.sourceStart + preview.source.length === input.text.length;
+}
+
+/** The length of the start of `preview.text` that comes from before `provisionalStart`. */
+export function getSettledLength(
+  input: DraftInput,
+  preview: DraftPreview,
+  provisionalStart: number,
+): number {
+  if (provisionalStart >= input.text.length) return preview.text.length;
+  const settledSource = input.text.slice(preview.sourceStart, Math.max(0, provisionalStart));
+  const { text } = parseDraft(settledSource, getDraftOptions(input, preview.segmentIndex));
+  let length = 0;
+  while (length < text.length && text[length] === preview.text[length]) length += 1;
+  return length;
 }

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { DictationProvider } from '../dictation/DictationProvider';
+import { CaptureScreen } from '../screens/CaptureScreen';
 import { FileSettingScreen } from '../screens/FileSettingScreen';
 import { FilterSettingsScreen } from '../screens/FilterSettingsScreen';
 import { SkippedFilesScreen } from '../screens/SkippedFilesScreen';
@@ -56,6 +57,11 @@ export function RootNavigator() {
               name="FilterSettings"
               component={FilterSettingsScreen}
               options={pushOptions}
+            />
+            <Stack.Screen
+              name="Capture"
+              component={CaptureScreen}
+              options={{ ...sheetOptions, sheetAllowedDetents: [0.72, 1] }}
             />
             <Stack.Screen name="FileSetting" component={FileSettingScreen} options={sheetOptions} />
           </>

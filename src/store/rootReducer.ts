@@ -1,5 +1,6 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
+import { captureDraftSlice } from '../capture/captureDraftSlice';
 import { dictationSlice } from '../dictation/dictationSlice';
 import { taskRowsSlice } from '../components/task/taskRowsSlice';
 import { rewardSlice } from '../reward/rewardSlice';
@@ -25,6 +26,7 @@ export function createRootReducer({ storage, scanStorage }: Services) {
   }
 
   return combineReducers({
+    captureDraft: persistSlice(captureDraftSlice, ['drafts', 'composer', 'target', 'nextDraftId']),
     dictation: persistSlice(dictationSlice, ['hasShownDeniedNotice']),
     reward: persistSlice(rewardSlice, ['date', 'completedTextHashes']),
     scan: persistReducer(createScanPersistConfig(scanStorage), reduceScan),

@@ -5,7 +5,7 @@ import { AppText } from '../AppText';
 import { DraftChips } from './DraftChips';
 
 interface DraftPreviewsProps {
-  field: DraftField;
+  field: Pick<DraftField, 'previews' | 'keepPhrase'>;
   style?: StyleProp<ViewStyle>;
 }
 

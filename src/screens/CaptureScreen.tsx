@@ -1,0 +1,80 @@
+import { useLayoutEffect, useState } from 'react';
+import {
+  composerChanged,
+  composerSubmitted,
+  saveCaptureDrafts,
+} from '../capture/captureDraftSlice';
+import { CaptureFooter } from '../components/capture/CaptureFooter';
+import { CaptureTips } from '../components/capture/CaptureTips';
+import { DraftList } from '../components/capture/DraftList';
+import { TargetChip } from '../components/capture/TargetChip';
+import { TargetPicker } from '../components/capture/TargetPicker';
+import { STATUS_LABELS } from '../components/dictation/statusLabels';
+import { SheetHeader } from '../components/SheetHeader';
+import { getSpeechKind } from '../dictation/commands';
+import { previewDrafts } from '../dictation/draftInput';
+import { useDraftField } from '../dictation/useDraftField';
+import type { ScreenProps } from '../navigation/types';
+import { useServices } from '../services/ServicesContext';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+
+export function CaptureScreen({ navigation }: ScreenProps<'Capture'>) {
+  const dispatch = useAppDispatch();
+  const { speech } = useServices();
+  const drafts = useAppSelector(state => state.captureDraft.drafts);
+  const composer = useAppSelector(state => state.captureDraft.composer);
+  const field = useDraftField(composer, input => dispatch(composerChanged(input)));
+  const { dictation } = field;
+  const [isChoosingTarget, setIsChoosingTarget] = useState(false);
+
+  const draftTaskCount = drafts.flatMap(draft => previewDrafts(draft.input)).length;
+  const taskCount = draftTaskCount + field.previews.length;
+  const hasVoiceCommands =
+    dictation.isAvailable && getSpeechKind(speech.getLocale()) === 'englishSpeech';
+
+  // A finished recording and pasted lines become drafts, which can be edited one by one.
+  const isComposerFinished =
+    !dictation.isActive && (composer.inputKind !== 'typed' || composer.text.includes('\n'));
+  useLayoutEffect(() => {
+    if (isComposerFinished) dispatch(composerSubmitted());
+  }, [dispatch, isComposerFinished]);
+
+  async function saveDrafts() {
+    await dictation.stop();
+    const isSaved = await dispatch(saveCaptureDrafts());
+    if (isSaved && navigation.isFocused()) navigation.goBack();
+  }
+
+  function submitComposer() {
+    if (field.previews.length > 0) dispatch(composerSubmitted());
+    else void saveDrafts();
+  }
+
+  function openTargetPicker() {
+    void dictation.stop();
+    setIsChoosingTarget(true);
+  }
+
+  if (isChoosingTarget) return <TargetPicker onDone={() => setIsChoosingTarget(false)} />;
+
+  const idleTitle = taskCount > 1 ? 'New tasks' : 'New task';
+  return (
+    <>
+      <SheetHeader
+        title={dictation.status === 'idle' ? idleTitle : STATUS_LABELS[dictation.status]}
+        accessory={<TargetChip onPress={openTargetPicker} />}
+      />
+      <DraftList field={field} onSubmit={submitComposer}>
+        {drafts.length === 0 && !dictation.isActive && dictation.noticeCode === null && (
+          <CaptureTips hasVoiceCommands={hasVoiceCommands} />
+        )}
+      </DraftList>
+      <CaptureFooter
+        dictation={dictation}
+        hasVoiceCommands={hasVoiceCommands}
+        taskCount={taskCount}
+        onSave={() => void saveDrafts()}
+      />
+    </>
+  );
+}
