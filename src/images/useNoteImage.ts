@@ -37,7 +37,6 @@ export function useNoteImage(notePath: string, reference: string): ImageState {
   }, [dispatch, path, status]);
 
   function retry() {
-    setUnreadableCacheKey(null);
     const isDownloadFailed = path !== null && status === 'downloadFailed';
     void dispatch(isDownloadFailed ? downloadFile(path) : restoreVault());
   }

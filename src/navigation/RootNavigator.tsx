@@ -4,7 +4,10 @@ import { DictationProvider } from '../dictation/DictationProvider';
 import { CaptureScreen } from '../screens/CaptureScreen';
 import { FileSettingScreen } from '../screens/FileSettingScreen';
 import { FilterSettingsScreen } from '../screens/FilterSettingsScreen';
+import { MoveTaskScreen } from '../screens/MoveTaskScreen';
+import { PictureViewerScreen } from '../screens/PictureViewerScreen';
 import { SkippedFilesScreen } from '../screens/SkippedFilesScreen';
+import { TaskDetailScreen } from '../screens/TaskDetailScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useAppSelector } from '../store/hooks';
 import { useTheme } from '../theme';
@@ -12,9 +15,11 @@ import { selectHasVaultAccess } from '../vault/selectors';
 import { navigationRef } from './navigationRef';
 import { ScreenLayout, SheetLayout } from './ScreenLayout';
 import {
+  fullScreenOptions,
   getNavigationTheme,
   getStackOptions,
   getTabsOptions,
+  modalOptions,
   pushOptions,
   sheetOptions,
 } from './screenOptions';
@@ -64,6 +69,17 @@ export function RootNavigator() {
               options={{ ...sheetOptions, sheetAllowedDetents: [0.72, 1] }}
             />
             <Stack.Screen name="FileSetting" component={FileSettingScreen} options={sheetOptions} />
+            <Stack.Screen
+              name="TaskDetail"
+              component={TaskDetailScreen}
+              options={{ ...modalOptions, title: 'Task' }}
+            />
+            <Stack.Screen name="MoveTask" component={MoveTaskScreen} options={sheetOptions} />
+            <Stack.Screen
+              name="PictureViewer"
+              component={PictureViewerScreen}
+              options={fullScreenOptions}
+            />
           </>
         ) : (
           <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ headerShown: false }} />

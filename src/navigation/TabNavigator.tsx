@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { ListsScreen } from '../screens/ListsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { useUnsavedEditRecovery } from '../taskDetail/useUnsavedEditRecovery';
 import { ScreenLayout } from './ScreenLayout';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -8,6 +9,7 @@ import type { TabParamList } from './types';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
+  useUnsavedEditRecovery();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

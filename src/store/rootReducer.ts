@@ -5,6 +5,7 @@ import { dictationSlice } from '../dictation/dictationSlice';
 import { taskRowsSlice } from '../components/task/taskRowsSlice';
 import { rewardSlice } from '../reward/rewardSlice';
 import type { Services } from '../services';
+import { unsavedEditsSlice } from '../taskDetail/unsavedEditsSlice';
 import { reduceScan } from '../vault/scanReducer';
 import { vaultSlice } from '../vault/vaultSlice';
 import { createScanPersistConfig } from './scanPersistence';
@@ -33,6 +34,7 @@ export function createRootReducer({ storage, scanStorage }: Services) {
     settings: persistSlice(settingsSlice),
     taskRows: taskRowsSlice.reducer,
     toast: toastSlice.reducer,
+    unsavedEdits: persistSlice(unsavedEditsSlice),
     vault: persistSlice(vaultSlice, ['directory', 'lastScanAt']),
   });
 }

@@ -7,7 +7,6 @@ interface ImageStatusAppearance {
   /** Short enough for a thumbnail. */
   label: string;
   title: string;
-  /** Set for the statuses that the user can retry. */
   advice?: string;
 }
 
@@ -31,6 +30,6 @@ export const IMAGE_STATUS_APPEARANCES: Record<UnavailableImageStatus, ImageStatu
     icon: 'fileAlert',
     label: 'Error',
     title: 'Can’t show this picture',
-    advice: 'The file may be damaged. Check it in the Files app, then try again.',
+    advice: 'The file may be damaged. You can check it in the Files app.',
   },
 };

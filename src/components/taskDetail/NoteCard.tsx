@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import type { FieldDictation } from '../../dictation/useFieldDictation';
+import { findImages } from '../../markdown/references';
+import { sizes, spacing, typography } from '../../theme';
+import type { Task } from '../../vault/types';
+import { AppTextInput } from '../AppTextInput';
+import { Card } from '../Card';
+import { DictationStatus } from '../dictation/DictationStatus';
+import { MicButton } from '../dictation/MicButton';
+import { Thumbnails } from '../pictures/Thumbnails';
+
+interface NoteCardProps {
+  dictation: FieldDictation;
+  /** The task with its unsaved changes. */
+  values: Task;
+  /** `values.images` does not include what has been typed since the last save. */
+  isEdited: boolean;
+}
+
+export function NoteCard({ dictation, values, isEdited }: NoteCardProps) {
+  const { fileId, text, note } = values;
+  const images = isEdited ? findImages([text, ...note.split('\n')]) : values.images;
+  return (
+    <Card>
+      <View style={styles.row}>
+        <AppTextInput
+          aria-label="Note"
+          placeholder="Add a note"
+          multiline
+          scrollEnabled={false}
+          // iOS would put spaces around a path or URL pasted into a Markdown link.
+          smartInsertDelete={false}
+          {...dictation.inputProps}
+          style={styles.input}
+        />
+        <MicButton dictation={dictation} label="Dictate note" size={36} />
+      </View>
+      <DictationStatus dictation={dictation} style={styles.dictation} />
+      <Thumbnails fileId={fileId} text={text} images={images} style={styles.thumbnails} />
+    </Card>
+  );
+}
+
+const INPUT_PADDING = (sizes.touchTarget - typography.body.lineHeight) / 2;
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    paddingVertical: spacing.xs + spacing.xxs,
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.md,
+  },
+  input: { flex: 1, paddingTop: INPUT_PADDING, paddingBottom: INPUT_PADDING },
+  dictation: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  thumbnails: { marginTop: -spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,92 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { FieldDictation } from '../../dictation/useFieldDictation';
+import { sizes, spacing, typography } from '../../theme';
+import { AppPressable } from '../AppPressable';
+import { AppText } from '../AppText';
+import { AppTextInput } from '../AppTextInput';
+import { Card } from '../Card';
+import { DictationStatus } from '../dictation/DictationStatus';
+import { MicButton } from '../dictation/MicButton';
+import { StatusCircle } from '../StatusCircle';
+
+interface TextCardProps {
+  dictation: FieldDictation;
+  isDone: boolean;
+  errorMessage: string | null;
+  /** Undefined when the task is not in its file, and so cannot be ticked. */
+  onToggle: (() => void) | undefined;
+}
+
+export function TextCard({ dictation, isDone, errorMessage, onToggle }: TextCardProps) {
+  useEffect(() => {
+    if (errorMessage !== null) AccessibilityInfo.announceForAccessibility(errorMessage);
+  }, [errorMessage]);
+
+  return (
+    <Card>
+      <View style={styles.row}>
+        <AppPressable
+          role="checkbox"
+          aria-checked={isDone}
+          aria-label="Done"
+          accessibilityHint={isDone ? 'Reopens the task' : 'Ticks the task off'}
+          disabled={!onToggle}
+          onPress={onToggle}
+          style={styles.checkbox}
+        >
+          <StatusCircle isDone={isDone} />
+        </AppPressable>
+        <AppTextInput
+          aria-label="Task"
+          placeholder="What needs doing?"
+          variant="heading"
+          multiline
+          scrollEnabled={false}
+          maxFontSizeMultiplier={1.6}
+          returnKeyType="done"
+          submitBehavior="blurAndSubmit"
+          {...dictation.inputProps}
+          style={styles.input}
+        />
+        <MicButton dictation={dictation} label="Dictate task" size={sizes.touchTarget} />
+      </View>
+      {errorMessage !== null && (
+        <AppText role="alert" variant="caption" color="danger" style={styles.error}>
+          {errorMessage}
+        </AppText>
+      )}
+      <DictationStatus dictation={dictation} style={styles.dictation} />
+    </Card>
+  );
+}
+
+const INPUT_PADDING = (sizes.touchTarget - typography.heading.lineHeight) / 2;
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingVertical: spacing.md,
+    paddingEnd: spacing.md,
+  },
+  checkbox: {
+    width: sizes.rowTextInset,
+    height: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingStart: spacing.lg,
+  },
+  input: {
+    flex: 1,
+    marginEnd: spacing.sm,
+    paddingTop: INPUT_PADDING,
+    paddingBottom: INPUT_PADDING,
+  },
+  error: {
+    marginTop: -spacing.md,
+    paddingStart: sizes.rowTextInset,
+    paddingEnd: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+  dictation: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+});
