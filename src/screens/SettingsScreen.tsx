@@ -1,6 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useRef, type ComponentRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { CalendarSettingsRows } from '../components/calendar/CalendarSettingsRows';
 import { Card } from '../components/Card';
 import { PressableRow } from '../components/Row';
 import { SectionFootnote, SectionLabel } from '../components/SectionLabel';
@@ -50,6 +51,7 @@ export function SettingsScreen() {
 
         <SectionLabel>Calendar and widget</SectionLabel>
         <Card>
+          <CalendarSettingsRows />
           <FileSettingRow setting="widgetFileId" />
         </Card>
 

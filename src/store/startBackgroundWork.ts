@@ -1,5 +1,7 @@
 import type { Persistor } from 'redux-persist';
 import type { AppStore } from '.';
+import { startCalendarMirror } from '../calendar/startCalendarMirror';
+import { startCaptureQueue } from '../capture/startCaptureQueue';
 import type { Services } from '../services';
 import type { Unsubscribe } from '../services/subscription';
 import { startVaultSync } from '../vault/startVaultSync';
@@ -11,6 +13,8 @@ export function startBackgroundWork(
 ): Unsubscribe {
   const subscriptions = [
     startVaultSync(store, services),
+    startCalendarMirror(store, services),
+    startCaptureQueue(store, services),
     services.lifecycle.subscribe(state => {
       if (state === 'background') void persistor.flush();
     }),
