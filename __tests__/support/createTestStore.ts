@@ -1,5 +1,5 @@
 import { createFakeServices } from '../../dev/fakes';
-import { createAppStore } from '../../src/store';
+import { launchStore as launchAppStore } from '../../dev/launchStore';
 import { chooseDirectory } from '../../src/vault/access';
 import { getAllFiles } from '../../src/vault/fileIndex';
 import { scanVault } from '../../src/vault/scanVault';
@@ -9,10 +9,7 @@ export const TAGGED = '---\ntags: [todo]\n---\n';
 
 /** A rehydrated store, as at launch: nothing has been scanned yet. */
 export async function launchStore(services) {
-  const { store, persistor } = createAppStore(services);
-  await new Promise(resolve =>
-    persistor.subscribe(() => persistor.getState().bootstrapped && resolve(undefined)),
-  );
+  const { store, persistor } = await launchAppStore(services);
   const getFile = fileId => selectFile(store.getState(), fileId);
   return {
     store,

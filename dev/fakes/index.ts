@@ -1,35 +1,9 @@
-import type { Services } from '../../src/services';
-import { createFakeCalendarStore } from './calendar';
-import { createFakeCaptureQueue } from './captureQueue';
-import { createFakeDevice } from './device';
 import { createFakeDialogs } from './dialogs';
-import { createFakeHaptics } from './haptics';
-import { createFakeLifecycle } from './lifecycle';
-import { createFakeLinks } from './links';
-import { createMemoryFileSystem, type MemoryFiles } from './memoryFileSystem';
-import { createMemoryStorage } from './memoryStorage';
-import { createFakeReminderStore } from './reminders';
-import { createFakeSpeechRecognizer } from './speech';
-import { createFakeWidgetStore } from './widget';
+import { createHeadlessServices } from './headlessServices';
+import type { MemoryFiles } from './memoryFileSystem';
 
 function createDefaultServices(files: MemoryFiles) {
-  return {
-    calendar: createFakeCalendarStore(),
-    captureQueue: createFakeCaptureQueue(),
-    device: createFakeDevice(),
-    dialogs: createFakeDialogs(),
-    // Nothing can listen on port 0, so a test that sends feedback must pass its stub's URL.
-    feedbackApiUrl: 'http://127.0.0.1:0',
-    fileSystem: createMemoryFileSystem(files),
-    haptics: createFakeHaptics(),
-    lifecycle: createFakeLifecycle(),
-    links: createFakeLinks(),
-    reminders: createFakeReminderStore(),
-    scanStorage: createMemoryStorage(),
-    speech: createFakeSpeechRecognizer(),
-    storage: createMemoryStorage(),
-    widget: createFakeWidgetStore(),
-  } satisfies Services;
+  return { ...createHeadlessServices(files), dialogs: createFakeDialogs() };
 }
 
 export type FakeServices = ReturnType<typeof createDefaultServices>;

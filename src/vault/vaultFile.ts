@@ -1,4 +1,3 @@
-import { shallowEqual } from 'react-redux';
 import { parseDocument, type ParsedTask } from '../markdown';
 import type { FileErrorCode, FileReadResult, FileStat } from '../services/fileSystem';
 import { hashText } from '../utils/hashText';
@@ -55,8 +54,7 @@ export function createReadyFile(
   previousFile: VaultFile | undefined,
 ): VaultFile {
   if (previousFile?.content === content && previousFile.filterTag === filterTag) {
-    const isUnchanged = previousFile.path === path && shallowEqual(previousFile.stat, stat);
-    return isUnchanged ? previousFile : { ...previousFile, path, stat };
+    return { ...previousFile, path, stat };
   }
   const id = getFileId(path);
   const document = parseDocument(content, { fileName: getFileName(id), filterTag });
