@@ -10,7 +10,8 @@ test('a recording adds its three tasks to the file on disk', async ({ page, vaul
   await page.getByRole('button', { name: 'Add 3 tasks' }).click();
 
   await expect(page.getByText('3 tasks added to Inbox')).toBeVisible();
-  const taskLines = (await vault.readFile('Inbox.md'))
+  const taskLines = vault
+    .readFile('Inbox.md')
     .split('\n')
     .filter(line => line.startsWith('- ['));
   expect(taskLines).toEqual([

@@ -8,7 +8,7 @@ async function pressButton(page: Page, name: string) {
 }
 
 async function openCaptureSheet(page: Page, scenario?: string) {
-  await openVault(page, { scenario });
+  await openVault(page, scenario === undefined ? {} : { scenario });
   await pressButton(page, 'Add task');
 }
 

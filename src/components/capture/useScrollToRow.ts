@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import type { LayoutChangeEvent, ScrollViewInstance } from 'react-native';
 import { spacing } from '../../theme';
 
 /**
@@ -7,7 +7,7 @@ import { spacing } from '../../theme';
  * grows or the keyboard shrinks the viewport. Null leaves the scroll position to the user.
  */
 export function useScrollToRow(rowBottom: number | null) {
-  const ref = useRef<ScrollView>(null);
+  const ref = useRef<ScrollViewInstance>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
 
   useEffect(() => {
