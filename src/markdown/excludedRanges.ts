@@ -1,5 +1,4 @@
 import {
-  BLANK,
   closeContainers,
   type Container,
   countColumns,
@@ -7,7 +6,7 @@ import {
   readPrefix,
 } from './indentation';
 import { findOpenPercentComment } from './inlineMask';
-import { FENCE_CLOSER, LIST_ITEM, RANGE_OPENER } from './patterns';
+import { FENCE_CLOSER, LIST_ITEM, RANGE_MARKERS, RANGE_OPENER } from './patterns';
 
 /** CommonMark reads a marker that is indented this far into its container as text. */
 const CODE_INDENT = 4;
@@ -18,8 +17,8 @@ export interface UnclosedRange {
 }
 
 export interface ExcludedRanges {
-  /** 1 for each line of frontmatter, fenced code or a multi-line comment. */
-  isExcluded: Uint8Array;
+  /** True for each line of frontmatter, fenced code or a multi-line comment. */
+  isExcluded: boolean[];
   unclosedRanges: UnclosedRange[];
 }
 
@@ -34,13 +33,14 @@ function createListContainer(lineStart: string): Container {
   return { quoteDepth, minimumIndent: countColumns(lineStart.slice(quote.length)) };
 }
 
-function readOpener(line: string, listItem: Container | undefined): Opener | null {
+function readOpener(line: string, findListItem: () => Container | undefined): Opener | null {
   const match = RANGE_OPENER.exec(line);
   if (!match) return null;
   const [, lineStart = '', marker = ''] = match;
   if (LIST_ITEM.test(lineStart)) return { marker, container: createListContainer(lineStart) };
 
   const { quoteDepth, whitespace } = readPrefix(line);
+  const listItem = whitespace === '' ? undefined : findListItem();
   const container =
     listItem?.quoteDepth === quoteDepth ? listItem : { quoteDepth, minimumIndent: 0 };
   const isText = countColumns(whitespace) - container.minimumIndent >= CODE_INDENT;
@@ -88,32 +88,59 @@ function findPercentCommentEnd(lines: string[], start: number) {
   return { lastIndex, isClosed: false };
 }
 
-export function findExcludedRanges(lines: string[], bodyStart: number): ExcludedRanges {
-  const isExcluded = new Uint8Array(lines.length).fill(1, 0, bodyStart);
-  const unclosedRanges: UnclosedRange[] = [];
-  const listItems: Container[] = [];
+/** Returns the indexes of the lines that contain a marker, in order. Most files have none. */
+function findMarkerLines(lines: string[]): number[] {
+  const text = lines.join('\n');
+  const indexes: number[] = [];
+  for (const marker of RANGE_MARKERS) {
+    if (!text.includes(marker)) continue;
+    for (let index = 0; index < lines.length; index++) {
+      if (lines[index]?.includes(marker)) indexes.push(index);
+    }
+  }
+  return indexes.sort((a, b) => a - b);
+}
 
-  for (let index = bodyStart; index < lines.length; index++) {
+/** Returns a function that gives the list item around a line. Its argument must only increase. */
+function createListTracker(lines: string[], isExcluded: boolean[]) {
+  const listItems: Container[] = [];
+  let cursor = 0;
+  return (lineIndex: number): Container | undefined => {
+    for (; cursor < lineIndex; cursor++) {
+      const line = lines[cursor] ?? '';
+      closeContainers(listItems, line);
+      const itemStart = isExcluded[cursor] ? undefined : LIST_ITEM.exec(line)?.[0];
+      if (itemStart !== undefined) listItems.push(createListContainer(itemStart));
+    }
+    closeContainers(listItems, lines[lineIndex] ?? '');
+    return listItems.at(-1);
+  };
+}
+
+export function findExcludedRanges(lines: string[], bodyStart: number): ExcludedRanges {
+  const isExcluded = new Array<boolean>(lines.length).fill(false).fill(true, 0, bodyStart);
+  const unclosedRanges: UnclosedRange[] = [];
+  const findListItem = createListTracker(lines, isExcluded);
+  let cursor = bodyStart;
+
+  for (const index of findMarkerLines(lines)) {
+    if (index < cursor) continue;
     const line = lines[index] ?? '';
-    if (line === '' && listItems.length === 0) continue;
-    if (closeContainers(listItems, line) === BLANK) continue;
-    const opener = readOpener(line, listItems[listItems.length - 1]);
-    const itemStart = LIST_ITEM.exec(line)?.[0];
-    if (itemStart !== undefined) listItems.push(createListContainer(itemStart));
+    const opener = readOpener(line, () => findListItem(index));
+    cursor = index + 1;
 
     if (opener) {
       const { end, isClosed } = findRangeEnd(lines, index, opener);
       const marker = opener.marker === '<!--' ? 'htmlComment' : 'fence';
       if (!isClosed) unclosedRanges.push({ marker, lineIndex: index });
-      isExcluded.fill(1, index, end);
-      index = end - 1;
+      cursor = end;
     } else if (findOpenPercentComment(line) !== -1) {
       const { lastIndex, isClosed } = findPercentCommentEnd(lines, index);
       if (!isClosed) unclosedRanges.push({ marker: 'percentComment', lineIndex: lastIndex });
-      // The opening line starts outside the comment, so it can still be a task.
-      isExcluded.fill(1, index + 1, lastIndex + 1);
-      index = lastIndex;
+      cursor = lastIndex + 1;
     }
+    // Text before the marker is outside the range, so such a line can still be a task.
+    isExcluded.fill(true, opener && !LIST_ITEM.test(line) ? index : index + 1, cursor);
   }
   return { isExcluded, unclosedRanges };
 }

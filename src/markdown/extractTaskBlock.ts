@@ -1,4 +1,4 @@
-import { reindentBlock } from './indentation';
+import { NO_PREFIX, reindentBlock } from './indentation';
 import { maskCodeSpans } from './inlineMask';
 import {
   decodePath,
@@ -89,7 +89,7 @@ export function extractTaskBlock(content: string, lineIndex: number, paths: Move
     getDirectorySegments(path).join('/'),
   );
 
-  return reindentBlock(blockLines, { quoteDepth: 0, quote: '', whitespace: '' })
+  return reindentBlock(blockLines, NO_PREFIX)
     .map(stripCarriageReturn)
     .map((line, offset) =>
       sourceDirectory === targetDirectory || structure.isExcluded[lineIndex + offset]

@@ -26,6 +26,8 @@ export interface TaskFields {
   blockId: TextRange | null;
 }
 
+const NO_FIELDS: TaskFields = { flags: [], dueDates: [], blockId: null };
+
 function startsToken(text: string, offset: number): boolean {
   return offset === 0 || WHITESPACE.test(text.charAt(offset - 1));
 }
@@ -64,6 +66,7 @@ function findBlockId(masked: string): TextRange | null {
 }
 
 export function findFields(body: string): TaskFields {
+  if (!body.includes('#') && !body.includes('-') && !body.includes('^')) return NO_FIELDS;
   const masked = maskLiterals(body);
   return {
     flags: findFlags(masked),
@@ -95,5 +98,5 @@ export function removeFields(body: string, ranges: TextRange[]): string {
 }
 
 export function getBodyText(body: string, fields = findFields(body)): string {
-  return removeFields(body, getActiveFields(fields));
+  return fields === NO_FIELDS ? body : removeFields(body, getActiveFields(fields));
 }

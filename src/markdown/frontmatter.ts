@@ -3,6 +3,7 @@ import { FAILSAFE_SCHEMA, load } from 'js-yaml';
 import {
   FRONTMATTER_CLOSER,
   FRONTMATTER_OPENER,
+  PLAIN_TAGS_ENTRY,
   TAG_SEPARATOR,
   TAGS_KEY,
   YAML_COMMENT,
@@ -41,6 +42,9 @@ function findTagsEntry(yamlLines: string[]): string {
 }
 
 function loadTags(entry: string): unknown[] {
+  // The YAML parser takes as long as all the other work on a typical note.
+  if (PLAIN_TAGS_ENTRY.test(entry)) return entry.split(YAML_TOKEN_SEPARATOR).slice(1);
+
   let mapping: unknown;
   try {
     mapping = load(entry, { schema: FAILSAFE_SCHEMA });
@@ -48,7 +52,7 @@ function loadTags(entry: string): unknown[] {
     return [];
   }
   if (typeof mapping !== 'object' || mapping === null) return [];
-  const value: unknown = Object.values(mapping)[0];
+  const value: unknown = Object.entries(mapping).find(([key]) => key.toLowerCase() === 'tags')?.[1];
   if (typeof value === 'string') return value.split(TAG_SEPARATOR);
   return Array.isArray(value) ? value : [];
 }
@@ -64,13 +68,17 @@ function findMisplacedYaml(lines: string[]): string[] {
 }
 
 export function matchFilterTag(lines: string[], bodyStart: number, filterTag: string): TagMatch {
-  const entry = findTagsEntry(
-    bodyStart > 0 ? lines.slice(1, bodyStart - 1) : findMisplacedYaml(lines),
-  );
-  if (entry === '') return 'absent';
+  const yamlLines = bodyStart > 0 ? lines.slice(1, bodyStart - 1) : findMisplacedYaml(lines);
+  if (yamlLines.length === 0) return 'absent';
   const tag = normalizeTag(filterTag);
-  if (tag === '' || !normalizeTag(entry).includes(tag)) return 'absent';
+  const yaml = yamlLines.join('\n');
+  if (tag === '' || !normalizeTag(yaml).includes(tag)) return 'absent';
 
+  const isJson = bodyStart > 0 && yaml.startsWith('{');
+  if (isJson && includesTag(loadTags(yaml), tag)) return 'present';
+
+  const entry = findTagsEntry(yamlLines);
+  if (entry === '') return 'absent';
   const tags = bodyStart > 0 ? loadTags(entry) : [];
   if (includesTag(tags, tag)) return 'present';
 

@@ -31,7 +31,7 @@ function readSetextHeading(structure: Structure, underlineIndex: number): Headin
 }
 
 /** Headings inside a task's note belong to the note and are left out. */
-export function findHeadings(structure: Structure): Heading[] {
+export function findHeadings(structure: Structure, { stopAtTitle = false } = {}): Heading[] {
   const { lines, bodyStart, isExcluded, isTask, ownerIndexes } = structure;
   const headings: Heading[] = [];
   for (let index = bodyStart; index < lines.length; index++) {
@@ -43,7 +43,9 @@ export function findHeadings(structure: Structure): Heading[] {
     if (firstCharacter === '=' || firstCharacter === '-') {
       heading = readSetextHeading(structure, index);
     }
-    if (heading?.text) headings.push(heading);
+    if (!heading?.text) continue;
+    headings.push(heading);
+    if (stopAtTitle && heading.level === 1) break;
   }
   return headings;
 }

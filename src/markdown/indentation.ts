@@ -1,3 +1,4 @@
+import { QUOTE_MARKER } from './patterns';
 import { getCarriageReturn, stripCarriageReturn } from './source';
 
 const TAB_WIDTH = 4;
@@ -20,6 +21,8 @@ export interface LinePrefix {
   whitespace: string;
 }
 
+export const NO_PREFIX: LinePrefix = { quoteDepth: 0, quote: '', whitespace: '' };
+
 export function countColumns(text: string): number {
   if (!text.includes('\t')) return text.length;
   let columns = 0;
@@ -31,18 +34,23 @@ export function countColumns(text: string): number {
 
 /** Reads at most `maximumQuoteDepth` markers; any further `>` is content. */
 export function readPrefix(line: string, maximumQuoteDepth = Infinity): LinePrefix {
+  // The usual case, an unindented list item, needs no pattern.
+  if (line[0] === '-') return NO_PREFIX;
+
   let quoteDepth = 0;
-  let rest = line;
-  let content = line.trimStart();
-  while (quoteDepth < maximumQuoteDepth && content[0] === '>') {
+  let quoteLength = 0;
+  // Offsets instead of slices: Hermes copies on every slice, which would be quadratic here.
+  while (quoteDepth < maximumQuoteDepth) {
+    QUOTE_MARKER.lastIndex = quoteLength;
+    if (!QUOTE_MARKER.test(line)) break;
+    quoteLength = QUOTE_MARKER.lastIndex;
     quoteDepth++;
-    rest = content.slice(content[1] === ' ' ? 2 : 1);
-    content = rest.trimStart();
   }
+  const rest = line.slice(quoteLength);
   return {
     quoteDepth,
-    quote: line.slice(0, line.length - rest.length),
-    whitespace: rest.slice(0, rest.length - content.length),
+    quote: line.slice(0, quoteLength),
+    whitespace: rest.slice(0, rest.length - rest.trimStart().length),
   };
 }
 

@@ -48,7 +48,7 @@ export function parseDocument(
   const structure = scanStructure(splitSource(content).lines);
   const tagMatch = matchFilterTag(structure.lines, structure.bodyStart, options.filterTag);
   const tasks = structure.blocks.map(block => readTask(structure, block));
-  const headings = findHeadings(structure);
+  const headings = findHeadings(structure, { stopAtTitle: tasks.length === 0 });
   const titleHeading = headings.find(heading => heading.level === 1);
   const sectionHeadings = tasks.length > 0 ? headings.filter(each => each !== titleHeading) : [];
 

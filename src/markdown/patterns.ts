@@ -4,6 +4,7 @@
  */
 
 const LIST_MARKER = String.raw`(?:[-*+]|\d{1,9}[.)])`;
+const WORD = String.raw`\w[\w/-]*`;
 const DATE = String.raw`(\d{4}-\d{2}-\d{2})`;
 const DATE_END = String.raw`(?![\w/-]|[.:]\w)`;
 const EMOJI_GAP = String.raw`\uFE0F?[ \u00A0]*`;
@@ -15,6 +16,7 @@ export const TASK_PREFIX = new RegExp(
   String.raw`^[\s>]*${LIST_MARKER}[ \t\u00A0]+\[[ \u00A0xX/]\][ \t\u00A0]\s*(?=\S)`,
 );
 export const LIST_ITEM = new RegExp(String.raw`^[ \t>]*${LIST_MARKER}(?:[ \t]+|\r?$)`);
+export const QUOTE_MARKER = /\s*> ?/y;
 export const BLANK_LINE = /^[\s>]*$/;
 export const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 export const ATX_HEADING = /^ {0,3}(#{1,6})(?:[ \t]|\r?$)/;
@@ -25,6 +27,7 @@ export const KANBAN_LANE_END = /^(?:\*\*\*\s*$|%% kanban:settings)/;
 
 // Excluded ranges
 
+export const RANGE_MARKERS = ['```', '~~~', '<!--', '%%'];
 /** Captures the container prefix and the marker. */
 export const RANGE_OPENER = new RegExp(
   String.raw`^([ \t>]*(?:${LIST_MARKER}[ \t]+){0,8})(\x60{3,}(?=[^\x60]*$)|~{3,}|<!--)`,
@@ -37,6 +40,10 @@ export const COMMENT_OPENER = /%%|<!--/g;
 export const FRONTMATTER_OPENER = /^---\s*$/;
 export const FRONTMATTER_CLOSER = /^(?:---|\.\.\.)\s*$/;
 export const TAGS_KEY = /^ *["']?tags["']?[ \t]*:/i;
+/** A `tags` entry of plain words: as a flow list, a string or a block list. */
+export const PLAIN_TAGS_ENTRY = new RegExp(
+  String.raw`^tags:(?: +\[${WORD}(?:, *${WORD}){0,50}\]| +${WORD}(?:,? ${WORD}){0,50}|(?:\r?\n *- ${WORD}){1,50})\s*$`,
+);
 export const KANBAN_KEY = /^["']?kanban-plugin["']?[ \t]*:/;
 export const YAML_KEY = /^[^\s#,\]-][^:]*:/;
 export const YAML_COMMENT = /#[ \t][^\n]*/g;
@@ -57,7 +64,7 @@ export const WHITESPACE = /\s/;
 
 // Repeating tasks
 
-export const REPEAT_FIELD = new RegExp(String.raw`🔁${EMOJI_GAP}([\p{L}\p{N}, !\u00A0]*)`, 'u');
+export const REPEAT_FIELD = /🔁\uFE0F?([\p{L}\p{N}, !\u00A0]*)/u;
 export const INTERVAL_RULE = /^every (?:([1-9]\d{0,2}) )?(day|week|month|year)s?$/;
 export const WEEKDAYS_RULE = /^every week on (.+)$/;
 export const SCHEDULED_DATE = new RegExp(`(?:⏳|⌛)${EMOJI_GAP}${DATE}${DATE_END}`, 'g');

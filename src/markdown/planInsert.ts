@@ -3,14 +3,14 @@ import { prepareNoteLines } from './editNote';
 import { createBody, joinTextLines } from './editText';
 import { EditRefusedError } from './errors';
 import { findHeadings } from './headings';
-import { addPrefix, type LinePrefix, readPrefix, reindentBlock } from './indentation';
+import { addPrefix, type LinePrefix, NO_PREFIX, readPrefix, reindentBlock } from './indentation';
 import { KANBAN_KEY, KANBAN_LANE_END, LIST_ITEM } from './patterns';
 import type { EditPlan } from './postcondition';
 import { scanStructure, type Structure } from './structure';
 import { truncateText } from './textLimit';
 import type { Placement, TaskDraft } from './types';
 
-const NOTE_PREFIX: LinePrefix = { quoteDepth: 0, quote: '', whitespace: '  ' };
+const NOTE_PREFIX: LinePrefix = { ...NO_PREFIX, whitespace: '  ' };
 
 export function formatDraft(draft: TaskDraft): string[] {
   let body = createBody(truncateText(joinTextLines(draft.text)));

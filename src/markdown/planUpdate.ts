@@ -28,7 +28,8 @@ export function planUpdate(
   const isCompleting = changes.done === true && !isDone(line);
   if (isCompleting) line.status = 'x';
   if (changes.done === false && isDone(line)) line.status = ' ';
-  line.body = updateBody(line.body, changes);
+  const originalBody = line.body;
+  line.body = updateBody(originalBody, changes);
 
   const splices =
     changes.note === undefined ? [] : planNoteEdit(structure, block, changes.note, carriageReturn);
@@ -45,5 +46,10 @@ export function planUpdate(
     const copy = joinTaskLine({ ...line, status: ' ', body: nextBody, tail: carriageReturn });
     splices.push({ start: lineIndex, deleteCount: 0, lines: [copy] });
   }
-  return { splices, addedTaskCount: isRepeating ? 1 : 0, noteOwnerIndex: lineIndex };
+  return {
+    splices,
+    addedTaskCount: isRepeating ? 1 : 0,
+    noteOwnerIndex: lineIndex,
+    isStatusOnly: splices.length === 1 && line.body === originalBody,
+  };
 }

@@ -9,6 +9,8 @@ export interface EditPlan {
   addedTaskCount: number;
   /** The existing task whose note may gain lines. */
   noteOwnerIndex?: number;
+  /** Only a checkbox's character changes, which cannot affect another line. */
+  isStatusOnly?: boolean;
 }
 
 /**
@@ -23,14 +25,18 @@ export function hasSameRole(
 ): boolean {
   const sourceIndex = sourceIndexes[index] ?? -1;
   if (edited.isTask[index] !== original.isTask[sourceIndex]) return false;
+  const isFrontmatter = index < edited.bodyStart;
+  if (isFrontmatter !== sourceIndex < original.bodyStart) return false;
+
   const owner = edited.ownerIndexes[index] ?? -1;
   const originalOwner = original.ownerIndexes[sourceIndex];
   if (owner === -1 || originalOwner === -1) return owner === originalOwner;
   return sourceIndexes[owner] === originalOwner;
 }
 
-export function isBlankLine({ lines }: Structure, index: number): boolean {
-  return BLANK_LINE.test(lines[index] ?? '');
+/** A `>` alone is blank in a quote, but content in the note of an unquoted task. */
+export function isBlankLine({ lines, ownerIndexes }: Structure, index: number): boolean {
+  return ownerIndexes[index] === -1 && BLANK_LINE.test(lines[index] ?? '');
 }
 
 function findCause(original: Structure, edited: Structure, index: number): EditRefusalReason {
@@ -45,19 +51,24 @@ function findCause(original: Structure, edited: Structure, index: number): EditR
 /** Returns the edited lines, or throws unless every other line keeps its role. */
 export function applyPlan(original: Structure, plan: EditPlan): string[] {
   const { lines, sourceIndexes } = applySplices(original.lines, plan.splices);
+  if (plan.isStatusOnly) return lines;
+
   const edited = scanStructure(lines);
   let addedTaskCount = 0;
 
   for (let index = 0; index < lines.length; index++) {
     let isValid;
     if (sourceIndexes[index] === -1) {
-      addedTaskCount += edited.isTask[index] ?? 0;
+      if (edited.isTask[index]) addedTaskCount++;
       const existingOwner = sourceIndexes[edited.ownerIndexes[index] ?? -1] ?? -1;
-      isValid = edited.isTask[index] || existingOwner === (plan.noteOwnerIndex ?? -1);
+      isValid =
+        existingOwner === (plan.noteOwnerIndex ?? -1) ||
+        edited.isTask[index] ||
+        isBlankLine(edited, index);
     } else {
       isValid = hasSameRole(original, edited, sourceIndexes, index);
     }
-    if (!isValid && !isBlankLine(edited, index)) {
+    if (!isValid) {
       throw new EditRefusedError(findCause(original, edited, index));
     }
   }

@@ -5,11 +5,11 @@ import { applySplices, joinSource, type LineSplice, splitSource } from './source
 import { scanStructure, type Structure } from './structure';
 import type { ContentChange } from './types';
 
-/** Where restored lines go when another writer inserted lines at the same index. */
-type Side = 'start' | 'end';
-
-/** Translates the start of `hunk` past `otherHunks`, which apply to the same version. */
-function shiftHunk(hunk: Hunk, otherHunks: Hunk[], side: Side): number {
+/**
+ * Translates the start of `hunk` past `otherHunks`, which apply to the same version. When both
+ * insert at one index, `isAfterInsertion` decides the order.
+ */
+function shiftHunk(hunk: Hunk, otherHunks: Hunk[], isAfterInsertion: boolean): number {
   let shift = 0;
   for (const other of otherHunks) {
     if (other.start < hunk.end && hunk.start < other.end) {
@@ -18,7 +18,7 @@ function shiftHunk(hunk: Hunk, otherHunks: Hunk[], side: Side): number {
       if (!isBetweenRewrittenLines) throw new EditRefusedError('conflict');
     } else if (other.end <= hunk.start) {
       const isTie = other.start === hunk.end;
-      if (!isTie || side === 'end') shift = other.newEnd - other.end;
+      if (!isTie || isAfterInsertion) shift = other.newEnd - other.end;
     }
   }
   return hunk.start + shift;
@@ -77,10 +77,12 @@ export function revertChange(currentContent: string, change: ContentChange): str
   const laterHunks = findHunks(afterLines, current.lines);
   const versions = [scanStructure(current.lines), scanStructure(beforeLines)];
 
-  for (const side of ['start', 'end'] as const) {
-    const splices = undoHunks.map(hunk =>
-      createSplice(hunk, shiftHunk(hunk, laterHunks, side), beforeLines),
-    );
+  for (const isRetry of [false, true]) {
+    const splices = undoHunks.map(hunk => {
+      // Restored lines first try to follow the line above them; at the top, to precede the next.
+      const isAfterInsertion = isRetry || hunk.start === 0;
+      return createSplice(hunk, shiftHunk(hunk, laterHunks, isAfterInsertion), beforeLines);
+    });
     const { lines } = applySplices(current.lines, splices);
     if (keepsRoles(scanStructure(lines), versions)) return joinSource(current, lines);
   }

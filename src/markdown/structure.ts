@@ -24,17 +24,12 @@ export interface Structure extends ExcludedRanges {
   bodyStart: number;
   blocks: TaskBlock[];
   /** For each non-blank line, the line of the innermost other task that holds it, or -1. */
-  ownerIndexes: Int32Array;
-  isTask: Uint8Array;
+  ownerIndexes: number[];
+  isTask: boolean[];
 }
 
-function createBlock(
-  line: string,
-  lineIndex: number,
-  bodyOffset: number,
-  parent: TaskBlock | null,
-): TaskBlock {
-  const { quoteDepth, whitespace } = readPrefix(line);
+function createBlock(taskPrefix: string, lineIndex: number, parent: TaskBlock | null): TaskBlock {
+  const { quoteDepth, whitespace } = readPrefix(taskPrefix);
   const indent = countColumns(whitespace);
   return {
     lineIndex,
@@ -44,7 +39,7 @@ function createBlock(
     minimumIndent: indent + 1,
     depth: parent ? parent.depth + 1 : 0,
     parent,
-    bodyOffset,
+    bodyOffset: taskPrefix.length,
     noteLineIndexes: [],
   };
 }
@@ -52,18 +47,21 @@ function createBlock(
 /** Finds the tasks and the lines that each one holds, without reading their fields. */
 export function scanStructure(lines: string[], bodyStart = findBodyStart(lines)): Structure {
   const { isExcluded, unclosedRanges } = findExcludedRanges(lines, bodyStart);
-  const ownerIndexes = new Int32Array(lines.length).fill(-1);
-  const isTask = new Uint8Array(lines.length);
+  const ownerIndexes = new Array<number>(lines.length).fill(-1);
+  const isTask = new Array<boolean>(lines.length).fill(false);
   const blocks: TaskBlock[] = [];
   const openBlocks: TaskBlock[] = [];
+  const subtasks: TaskBlock[] = [];
   let blankRunStart = bodyStart;
 
   for (let index = bodyStart; index < lines.length; index++) {
     const line = lines[index] ?? '';
-    if (openBlocks.length > 0 && closeContainers(openBlocks, line) === BLANK) continue;
+    const mayBeTask = line.includes(']') && !isExcluded[index];
+    if (openBlocks.length === 0 && !mayBeTask) continue;
+    if (closeContainers(openBlocks, line) === BLANK) continue;
 
-    const owner = openBlocks[openBlocks.length - 1] ?? null;
-    const taskPrefix = isExcluded[index] || !line.includes(']') ? null : TASK_PREFIX.exec(line);
+    const owner = openBlocks.at(-1) ?? null;
+    const taskPrefix = mayBeTask ? TASK_PREFIX.exec(line) : null;
     if (owner) {
       ownerIndexes[index] = owner.lineIndex;
       owner.endLineIndex = index + 1;
@@ -73,18 +71,21 @@ export function scanStructure(lines: string[], bodyStart = findBodyStart(lines))
       for (let next = firstIndex; next < endIndex; next++) owner.noteLineIndexes.push(next);
     }
     if (taskPrefix) {
-      const block = createBlock(line, index, taskPrefix[0].length, owner);
-      isTask[index] = 1;
+      const block = createBlock(taskPrefix[0], index, owner);
+      isTask[index] = true;
       blocks.push(block);
       openBlocks.push(block);
+      if (owner) subtasks.push(block);
     }
     blankRunStart = index + 1;
   }
 
-  // In reverse, so that each block's end is final before it extends its parent.
-  for (const { parent, endLineIndex, noteLineIndexes } of [...blocks].reverse()) {
-    if (parent && endLineIndex > parent.endLineIndex) parent.endLineIndex = endLineIndex;
-    while (ownerIndexes[noteLineIndexes[noteLineIndexes.length - 1] ?? -1] === -1) {
+  // In reverse, so that each subtask's end is final before it extends its parent.
+  for (const { parent, endLineIndex } of subtasks.reverse()) {
+    if (!parent) continue;
+    parent.endLineIndex = Math.max(parent.endLineIndex, endLineIndex);
+    const { noteLineIndexes } = parent;
+    while (noteLineIndexes.length > 0 && ownerIndexes[noteLineIndexes.at(-1) ?? 0] === -1) {
       noteLineIndexes.pop();
     }
   }

@@ -14,8 +14,9 @@ export function truncateText(text: string): string {
   for (const { index } of graphemeSegments(text.slice(0, MAX_TASK_TEXT_LENGTH + 2))) {
     if (index <= MAX_TASK_TEXT_LENGTH) end = index;
   }
-  // One grapheme can be longer than the limit; it is then cut between code points.
-  return end > 0 ? text.slice(0, end) : (Array.from(text.slice(0, 2))[0] ?? '');
+  if (end > 0) return text.slice(0, end);
+  // One grapheme is longer than the limit, so it is cut between code points.
+  return Array.from(text.slice(0, MAX_TASK_TEXT_LENGTH)).slice(0, -1).join('');
 }
 
 /** Moves the text beyond the limit to the start of the note. */
