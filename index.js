@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './App';
+import { createNativeServices } from './src/services/native';
+
+const services = createNativeServices();
+
+registerRootComponent(() => createElement(App, { services }));
