@@ -155,7 +155,7 @@ test('revertChange restores the bytes', () => {
 });
 
 test('revertChange keeps lines that were added at both ends since', () => {
-  const wrap = content => `Intro\n\n${content}\n- [ ] Later\n`;
+  const wrap = content => `# Intro\n${content}- [ ] Later\n`;
   const edits = ordinaryEdits.filter(
     ({ content }) => /^[^\uFEFF\r]*\n$/.test(content) && !content.startsWith('---'),
   );

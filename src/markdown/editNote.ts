@@ -61,7 +61,10 @@ export function planNoteEdit(
   return findHunks(oldLines, newLines).flatMap(hunk => {
     // Subtasks may stand between note lines, so each line is removed on its own.
     const removedIndexes = indexes.slice(hunk.start, hunk.end);
-    const start = removedIndexes[0] ?? (indexes[hunk.start - 1] ?? block.lineIndex) + 1;
+    const previousIndex = indexes[hunk.start - 1];
+    const noteStart = indexes[0] ?? block.lineIndex + 1;
+    const start =
+      removedIndexes[0] ?? (previousIndex === undefined ? noteStart : previousIndex + 1);
     const replacedLine = hunk.end > hunk.start ? structure.lines[start] : undefined;
     const ending = replacedLine === undefined ? carriageReturn : getCarriageReturn(replacedLine);
     const lines = newLines

@@ -20,6 +20,8 @@ export interface ExcludedRanges {
   /** True for each line of frontmatter, fenced code or a multi-line comment. */
   isExcluded: boolean[];
   unclosedRanges: UnclosedRange[];
+  /** The line indexes of each fenced code block; `end` is exclusive. */
+  fences: { start: number; end: number }[];
 }
 
 interface Opener {
@@ -120,6 +122,7 @@ function createListTracker(lines: string[], isExcluded: boolean[]) {
 export function findExcludedRanges(lines: string[], bodyStart: number): ExcludedRanges {
   const isExcluded = new Array<boolean>(lines.length).fill(false).fill(true, 0, bodyStart);
   const unclosedRanges: UnclosedRange[] = [];
+  const fences: ExcludedRanges['fences'] = [];
   const findListItem = createListTracker(lines, isExcluded);
   let cursor = bodyStart;
 
@@ -133,6 +136,7 @@ export function findExcludedRanges(lines: string[], bodyStart: number): Excluded
       const { end, isClosed } = findRangeEnd(lines, index, opener);
       const marker = opener.marker === '<!--' ? 'htmlComment' : 'fence';
       if (!isClosed) unclosedRanges.push({ marker, lineIndex: index });
+      if (marker === 'fence') fences.push({ start: index, end });
       cursor = end;
     } else if (findOpenPercentComment(line) !== -1) {
       const { lastIndex, isClosed } = findPercentCommentEnd(lines, index);
@@ -142,5 +146,5 @@ export function findExcludedRanges(lines: string[], bodyStart: number): Excluded
     // Text before the marker is outside the range, so such a line can still be a task.
     isExcluded.fill(true, opener && !LIST_ITEM.test(line) ? index : index + 1, cursor);
   }
-  return { isExcluded, unclosedRanges };
+  return { isExcluded, unclosedRanges, fences };
 }

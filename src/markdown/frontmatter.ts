@@ -38,7 +38,8 @@ function findTagsEntry(yamlLines: string[]): string {
   const end = yamlLines.findIndex(
     (line, index) => index > start && YAML_KEY.test(line.slice(indent)),
   );
-  return `${yamlLines.slice(start, end === -1 ? undefined : end).join('\n')}\n`;
+  // The added indentation makes a closing `]` in the first column valid.
+  return yamlLines.slice(start, end === -1 ? undefined : end).join('\n ');
 }
 
 function loadTags(entry: string): unknown[] {

@@ -1,7 +1,7 @@
 import type { Token } from 'markdown-it';
 
 import { getDisplayParser } from './displayParser';
-import { IMAGE_EXTENSION, INLINE_SYNTAX, WEB_SCHEME } from './patterns';
+import { IMAGE_EXTENSION, INLINE_SYNTAX, WEB_SCHEME, WHITESPACE_RUN } from './patterns';
 import { getEmbedName } from './references';
 import { stripComments } from './stripComments';
 import type { InlineSpan } from './types';
@@ -80,6 +80,9 @@ export function createSpans(tokens: Token[]): InlineSpan[] {
   }
 
   // An omitted image or comment leaves its surrounding whitespace behind.
+  for (const span of spans.filter(({ isCode }) => !isCode)) {
+    span.text = span.text.replace(WHITESPACE_RUN, run => (run.includes('\n') ? '\n' : ' '));
+  }
   const first = spans[0];
   const last = spans.at(-1);
   if (first) first.text = first.text.trimStart();

@@ -88,4 +88,5 @@ export const IMAGE_EXTENSION = /\.(?:png|jpe?g|gif|webp|heic|heif|avif|bmp|tiff?
 export const BACKSLASH_ESCAPE = /\\([!-/:-@[-`{-~])/g;
 export const PERCENT_SEQUENCE = /(?:%[0-9a-f]{2}){1,500}/gi;
 export const UNSAFE_PATH_CHARACTER = /[ %()<>#?]/g;
+export const WHITESPACE_RUN = /[ \n]{2,}/g;
 export const INLINE_SYNTAX = /[\\`*_~[<&]|%%|:\/\//;

@@ -6,12 +6,14 @@ import { COMMENT_OPENER } from './patterns';
 export function stripComments(markdown: string): string {
   if (!markdown.includes('%%') && !markdown.includes('<!--')) return markdown;
 
-  // With the comment markers out of the way, only fenced code is excluded.
   const lines = markdown.split('\n');
-  const { isExcluded } = findExcludedRanges(markdown.replace(COMMENT_OPENER, 'x').split('\n'), 0);
-  const masked = lines
-    .map((line, index) => (isExcluded[index] ? ' '.repeat(line.length) : maskCodeSpans(line)))
-    .join('\n');
+  const maskedLines = lines.map(maskCodeSpans);
+  for (const { start, end } of findExcludedRanges(lines, 0).fences) {
+    for (let index = start; index < end; index++) {
+      maskedLines[index] = ' '.repeat(lines[index]?.length ?? 0);
+    }
+  }
+  const masked = maskedLines.join('\n');
 
   const lastCloserOffsets = {
     '%%': markdown.lastIndexOf('%%'),

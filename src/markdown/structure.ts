@@ -46,7 +46,7 @@ function createBlock(taskPrefix: string, lineIndex: number, parent: TaskBlock | 
 
 /** Finds the tasks and the lines that each one holds, without reading their fields. */
 export function scanStructure(lines: string[], bodyStart = findBodyStart(lines)): Structure {
-  const { isExcluded, unclosedRanges } = findExcludedRanges(lines, bodyStart);
+  const { isExcluded, unclosedRanges, fences } = findExcludedRanges(lines, bodyStart);
   const ownerIndexes = new Array<number>(lines.length).fill(-1);
   const isTask = new Array<boolean>(lines.length).fill(false);
   const blocks: TaskBlock[] = [];
@@ -89,7 +89,7 @@ export function scanStructure(lines: string[], bodyStart = findBodyStart(lines))
       noteLineIndexes.pop();
     }
   }
-  return { lines, bodyStart, blocks, ownerIndexes, isTask, isExcluded, unclosedRanges };
+  return { lines, bodyStart, blocks, ownerIndexes, isTask, isExcluded, unclosedRanges, fences };
 }
 
 export function findBlock(structure: Structure, lineIndex: number): TaskBlock | undefined {
