@@ -1,11 +1,15 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { DictationProvider } from '../dictation/DictationProvider';
+import { CalendarPickerScreen } from '../screens/CalendarPickerScreen';
 import { CaptureScreen } from '../screens/CaptureScreen';
+import { FileListScreen } from '../screens/FileListScreen';
 import { FileSettingScreen } from '../screens/FileSettingScreen';
 import { FilterSettingsScreen } from '../screens/FilterSettingsScreen';
+import { FlagPickerScreen } from '../screens/FlagPickerScreen';
 import { MoveTaskScreen } from '../screens/MoveTaskScreen';
 import { PictureViewerScreen } from '../screens/PictureViewerScreen';
+import { RemindersImportScreen } from '../screens/RemindersImportScreen';
 import { SkippedFilesScreen } from '../screens/SkippedFilesScreen';
 import { TaskDetailScreen } from '../screens/TaskDetailScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
@@ -53,6 +57,12 @@ export function RootNavigator() {
               options={getTabsOptions}
               layout={({ children }) => children}
             />
+            <Stack.Screen name="FileList" component={FileListScreen} options={pushOptions} />
+            <Stack.Screen
+              name="FlagPicker"
+              component={FlagPickerScreen}
+              options={{ ...sheetOptions, sheetAllowedDetents: [0.4, 1] }}
+            />
             <Stack.Screen
               name="SkippedFiles"
               component={SkippedFilesScreen}
@@ -67,6 +77,16 @@ export function RootNavigator() {
               name="Capture"
               component={CaptureScreen}
               options={{ ...sheetOptions, sheetAllowedDetents: [0.72, 1] }}
+            />
+            <Stack.Screen
+              name="CalendarPicker"
+              component={CalendarPickerScreen}
+              options={sheetOptions}
+            />
+            <Stack.Screen
+              name="RemindersImport"
+              component={RemindersImportScreen}
+              options={pushOptions}
             />
             <Stack.Screen name="FileSetting" component={FileSettingScreen} options={sheetOptions} />
             <Stack.Screen

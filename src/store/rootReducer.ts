@@ -3,6 +3,7 @@ import { persistReducer } from 'redux-persist';
 import { captureDraftSlice } from '../capture/captureDraftSlice';
 import { dictationSlice } from '../dictation/dictationSlice';
 import { taskRowsSlice } from '../components/task/taskRowsSlice';
+import { listDraftsSlice } from '../fileList/listDraftsSlice';
 import { rewardSlice } from '../reward/rewardSlice';
 import type { Services } from '../services';
 import { unsavedEditsSlice } from '../taskDetail/unsavedEditsSlice';
@@ -29,6 +30,7 @@ export function createRootReducer({ storage, scanStorage }: Services) {
   return combineReducers({
     captureDraft: persistSlice(captureDraftSlice, ['drafts', 'composer', 'target', 'nextDraftId']),
     dictation: persistSlice(dictationSlice, ['hasShownDeniedNotice']),
+    listDrafts: persistSlice(listDraftsSlice),
     reward: persistSlice(rewardSlice, ['date', 'completedTextHashes']),
     scan: persistReducer(createScanPersistConfig(scanStorage), reduceScan),
     settings: persistSlice(settingsSlice),

@@ -32,7 +32,7 @@ export const taskRowsSlice = createSlice({
       state.recentTicks[tick.task.id] = tick;
     },
     tickEnded(state, { payload: taskId }: PayloadAction<string>) {
-      delete state.recentTicks[taskId];
+      Reflect.deleteProperty(state.recentTicks, taskId);
     },
     rowToggled(state, { payload: taskId }: PayloadAction<string>) {
       state.swipedTaskId = null;

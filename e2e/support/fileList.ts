@@ -1,0 +1,27 @@
+import { expect, type Page } from '@playwright/test';
+import { swipeBy } from './gestures';
+
+export function getCircle(page: Page, text: string) {
+  return page.getByRole('checkbox', { name: text, exact: true });
+}
+
+/** A row's name is its text, followed by the labels of its chips. */
+export function getTaskRow(page: Page, text: string) {
+  return page.getByRole('button', { name: new RegExp(`^${text}(,|$)`) });
+}
+
+export function getAddField(page: Page) {
+  return page.getByRole('textbox', { name: 'Add a task' });
+}
+
+/** Opens a file from Lists, expanding `directoryName` first if one is given. */
+export async function openList(page: Page, title: string, directoryName?: string): Promise<void> {
+  if (directoryName) await page.getByRole('button', { name: directoryName }).click();
+  await page.getByRole('button', { name: new RegExp(`^${title},.* open$`) }).click();
+  await expect(getAddField(page)).toBeVisible();
+}
+
+export async function pressSwipeAction(page: Page, text: string, label: string): Promise<void> {
+  await swipeBy(getTaskRow(page, text), { x: -180 });
+  await page.getByRole('button', { name: label, exact: true }).click();
+}

@@ -1,0 +1,156 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useLayoutEffect, useRef } from 'react';
+import { RefreshControl, StyleSheet, View, type TextInputInstance } from 'react-native';
+import ReorderableList from 'react-native-reorderable-list';
+import { buildListRows, type ListRow } from '../../fileList/listRows';
+import { useListScroll } from '../../fileList/useListScroll';
+import { useRowDrag } from '../../fileList/useRowDrag';
+import { useTaskHighlight } from '../../fileList/useTaskHighlight';
+import { useKeyboardOverlap, useScrollContentStyle } from '../../hooks/useScreenInsets';
+import { useRescan } from '../../lists/useRescan';
+import { useAppSelector } from '../../store/hooks';
+import { spacing, useTheme } from '../../theme';
+import type { VaultFile } from '../../vault/types';
+import { EmptyState } from '../EmptyState';
+import { IconButton } from '../IconButton';
+import { selectRecentTicks } from '../task/taskRowsSlice';
+import { AddTaskRow } from './AddTaskRow';
+import { AllDone } from './AllDone';
+import { FileTitle } from './FileTitle';
+import { ListRowItem } from './ListRowItem';
+
+const INITIAL_ROW_COUNT = 14;
+/** In screen heights. Rows own gestures and animations, so few are kept mounted. */
+const WINDOW_SIZE = 5;
+
+interface TaskListProps {
+  file: VaultFile;
+  highlightTaskId?: string;
+}
+
+export function TaskList({ file, highlightTaskId }: TaskListProps) {
+  const { id: fileId, title, openCount } = file;
+  const totalCount = file.tasks.length;
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const showCompleted = useAppSelector(state => state.settings.showCompleted);
+  const isAddRowAtTop = useAppSelector(state => state.settings.placement === 'top');
+  const recentTicks = useAppSelector(selectRecentTicks);
+  const { isRescanning, rescanVault } = useRescan();
+  const keyboardOverlap = useKeyboardOverlap();
+  const contentStyle = useScrollContentStyle();
+  const inputRef = useRef<TextInputInstance>(null);
+
+  const dragProps = useRowDrag(buildListRows(file, { showCompleted, recentTicks }));
+  const rows = dragProps.data;
+  const { listRef, scroller, isOverflowing, scrollProps } = useListScroll(rows, title);
+  useTaskHighlight(highlightTaskId, rows, scroller);
+
+  // The last tick plays out first, so that the row does not move from under the finger.
+  const hasRecentTick = Object.values(recentTicks).some(tick => tick.task.fileId === fileId);
+  const isFinished = totalCount > 0 && openCount === 0 && !hasRecentTick;
+  useEffect(() => {
+    if (isFinished) scroller.scrollToOffset(0);
+  }, [isFinished, scroller]);
+
+  const addRowAnchor = isAddRowAtTop ? 'start' : 'end';
+  useLayoutEffect(() => {
+    if (!isOverflowing) return;
+    const focusAddRow = () => {
+      scroller.setAnchor(addRowAnchor);
+      inputRef.current?.focus();
+    };
+    navigation.setOptions({ headerRight: () => <NewTaskButton onPress={focusAddRow} /> });
+    return () => navigation.setOptions({ headerRight: undefined });
+  }, [addRowAnchor, isOverflowing, navigation, scroller]);
+
+  const addRow = (
+    <AddTaskRow
+      fileId={fileId}
+      isFirst={isAddRowAtTop || rows.length === 0}
+      inputRef={inputRef}
+      onActivate={() => scroller.setAnchor(addRowAnchor)}
+      onDeactivate={() => scroller.setAnchor(null)}
+    />
+  );
+
+  function renderRow({ item: row, index }: { item: ListRow; index: number }) {
+    const nextRow = rows[index + 1];
+    return (
+      <View onLayout={event => scroller.setRowHeight(row.key, event.nativeEvent.layout.height)}>
+        <ListRowItem
+          row={row}
+          previousRow={rows[index - 1]}
+          isCardContinued={nextRow ? nextRow.type === 'task' : !isAddRowAtTop}
+          isHighlighted={row.key === highlightTaskId}
+          isHiddenWhenDone={!showCompleted}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.container, { paddingBottom: keyboardOverlap }]}>
+      <ReorderableList
+        ref={listRef}
+        testID="file-list"
+        {...dragProps}
+        {...scrollProps}
+        renderItem={renderRow}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={WINDOW_SIZE}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={contentStyle}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRescanning}
+            onRefresh={rescanVault}
+            tintColor={colors.textMuted}
+          />
+        }
+        ListHeaderComponent={
+          <View onLayout={event => scroller.setHeaderHeight(event.nativeEvent.layout.height)}>
+            <FileTitle
+              fileId={fileId}
+              title={title}
+              totalCount={totalCount}
+              openCount={openCount}
+            />
+            {isAddRowAtTop && <View style={styles.topAddRow}>{addRow}</View>}
+            {isFinished && <AllDone taskCount={totalCount} isSpacious={rows.length === 0} />}
+            {totalCount === 0 && (
+              <View style={styles.emptyState}>
+                <EmptyState
+                  icon="listTodo"
+                  title="No tasks here yet"
+                  message="Add the first one. It goes straight into this note."
+                />
+              </View>
+            )}
+          </View>
+        }
+        ListFooterComponent={isAddRowAtTop ? undefined : addRow}
+      />
+    </View>
+  );
+}
+
+function NewTaskButton({ onPress }: { onPress: () => void }) {
+  return (
+    <IconButton
+      icon="plus"
+      tone="accent"
+      size={34}
+      label="New task"
+      hint="Jumps to the field for a new task"
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  topAddRow: { paddingBottom: spacing.lg },
+  emptyState: { paddingVertical: spacing.xxl + spacing.lg },
+});

@@ -1,0 +1,61 @@
+import { useEffect, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { swipeDismissed } from '../components/task/taskRowsSlice';
+import { useHeaderTitle } from '../hooks/useHeaderTitle';
+import { useToastClearance } from '../hooks/useScreenInsets';
+import { useAppDispatch, useAppStore } from '../store/hooks';
+import { observeState } from '../store/observeState';
+import type { ListRow } from './listRows';
+import { createListScroller } from './listScroller';
+
+/** Connects a `ListScroller` to the list, the native header and the toast. */
+export function useListScroll(rows: ListRow[], title: string) {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const toastClearance = useToastClearance();
+  const { setScrollOffset } = useHeaderTitle(title);
+  const scrollOffset = useSharedValue(0);
+  const [scroller] = useState(() => createListScroller(() => scrollOffset.get()));
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+
+  useEffect(() => {
+    scroller.setMetrics({ rows, viewportHeight, contentHeight });
+  }, [contentHeight, rows, scroller, viewportHeight]);
+  useEffect(
+    () =>
+      observeState(
+        store,
+        state => state.toast,
+        toast => {
+          const { lastUsedTaskId } = store.getState().taskRows;
+          if (toast && lastUsedTaskId !== null) scroller.uncoverRow(lastUsedTaskId, toastClearance);
+        },
+      ),
+    [scroller, store, toastClearance],
+  );
+
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollOffset.set(contentOffset.y);
+    scheduleOnRN(setScrollOffset, contentOffset.y);
+  });
+
+  return {
+    listRef: scroller.setList,
+    scroller,
+    /** The rows do not all fit on the screen. */
+    isOverflowing: contentHeight - toastClearance > viewportHeight,
+    scrollProps: {
+      getItemLayout: scroller.getItemLayout,
+      onScroll,
+      onScrollBeginDrag() {
+        scroller.setAnchor(null);
+        dispatch(swipeDismissed());
+      },
+      onLayout: (event: LayoutChangeEvent) => setViewportHeight(event.nativeEvent.layout.height),
+      onContentSizeChange: (_width: number, height: number) => setContentHeight(height),
+    },
+  };
+}
