@@ -20,9 +20,13 @@ export function useReminderImport({ onWritten }: { onWritten: () => void }) {
     isLocked.current = true;
     setIsBusy(true);
     const isFinished = await run();
-    if (isFinished && navigation.isFocused()) return navigation.goBack();
-    isLocked.current = false;
-    setIsBusy(false);
+    if (isFinished && navigation.isFocused()) {
+      // The lock is kept, because the screen stays mounted during the transition.
+      navigation.goBack();
+    } else {
+      isLocked.current = false;
+      setIsBusy(false);
+    }
   }
 
   const startImport = (items: ReminderItem[], shouldComplete: boolean) =>
