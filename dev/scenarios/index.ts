@@ -2,6 +2,7 @@ import type { VaultFileSystem } from '../../src/services/fileSystem';
 import type { PreviewServices } from '../browser/previewServices';
 import { addCloudFiles, delayReads, failWrites, loseAccessUntilPick } from './fileSystemScenarios';
 import { speechScenarios } from './speechScenarios';
+import { keepPicturesInCloud, lockKitchenList } from './taskScenarios';
 
 type Scenario = (services: PreviewServices) => void;
 
@@ -21,8 +22,16 @@ const SCENARIOS: Record<string, Scenario> = {
   'download-failed': wrapFileSystem(addCloudFiles),
   'access-lost': wrapFileSystem(loseAccessUntilPick),
   'write-failed': wrapFileSystem(failWrites),
+  'read-only-list': wrapFileSystem(lockKitchenList),
+  'cloud-pictures': wrapFileSystem(keepPicturesInCloud),
   'slow-scan': wrapFileSystem(delayReads),
   'reminders-empty': ({ reminders }) => reminders.setReminders([]),
+  'reminders-loading': ({ reminders }) => {
+    reminders.listIncompleteReminders = () => new Promise(() => undefined);
+  },
+  'reminders-read-only': ({ reminders }) => {
+    reminders.completeReminders = () => Promise.reject(new Error('Reminder list is read-only'));
+  },
   'reminders-failed': ({ reminders }) => {
     reminders.listIncompleteReminders = () => Promise.reject(new Error('Reminder fetch failed'));
   },
