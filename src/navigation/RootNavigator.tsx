@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { DictationProvider } from '../dictation/DictationProvider';
 import { CalendarPickerScreen } from '../screens/CalendarPickerScreen';
 import { CaptureScreen } from '../screens/CaptureScreen';
+import { FeedbackScreen } from '../screens/FeedbackScreen';
 import { FileListScreen } from '../screens/FileListScreen';
 import { FileSettingScreen } from '../screens/FileSettingScreen';
 import { FilterSettingsScreen } from '../screens/FilterSettingsScreen';
@@ -58,11 +59,7 @@ export function RootNavigator() {
               layout={({ children }) => children}
             />
             <Stack.Screen name="FileList" component={FileListScreen} options={pushOptions} />
-            <Stack.Screen
-              name="FlagPicker"
-              component={FlagPickerScreen}
-              options={{ ...sheetOptions, sheetAllowedDetents: [0.4, 1] }}
-            />
+            <Stack.Screen name="FlagPicker" component={FlagPickerScreen} options={sheetOptions} />
             <Stack.Screen
               name="SkippedFiles"
               component={SkippedFilesScreen}
@@ -89,6 +86,7 @@ export function RootNavigator() {
               options={pushOptions}
             />
             <Stack.Screen name="FileSetting" component={FileSettingScreen} options={sheetOptions} />
+            <Stack.Screen name="Feedback" component={FeedbackScreen} options={pushOptions} />
             <Stack.Screen
               name="TaskDetail"
               component={TaskDetailScreen}

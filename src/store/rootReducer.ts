@@ -3,6 +3,7 @@ import { persistReducer } from 'redux-persist';
 import { captureDraftSlice } from '../capture/captureDraftSlice';
 import { dictationSlice } from '../dictation/dictationSlice';
 import { taskRowsSlice } from '../components/task/taskRowsSlice';
+import { feedbackSlice } from '../feedback/feedbackSlice';
 import { listDraftsSlice } from '../fileList/listDraftsSlice';
 import { rewardSlice } from '../reward/rewardSlice';
 import type { Services } from '../services';
@@ -30,6 +31,7 @@ export function createRootReducer({ storage, scanStorage }: Services) {
   return combineReducers({
     captureDraft: persistSlice(captureDraftSlice, ['drafts', 'composer', 'target', 'nextDraftId']),
     dictation: persistSlice(dictationSlice, ['hasShownDeniedNotice']),
+    feedback: persistSlice(feedbackSlice, ['text', 'includeDevice']),
     listDrafts: persistSlice(listDraftsSlice),
     reward: persistSlice(rewardSlice, ['date', 'completedTextHashes']),
     scan: persistReducer(createScanPersistConfig(scanStorage), reduceScan),
