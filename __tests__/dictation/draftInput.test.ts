@@ -29,6 +29,10 @@ test('reads a typed date', () => {
   ]);
 });
 
+test('keeps the capital of typed text that begins with a date', () => {
+  expect(getTaskDrafts(createTypedInput('Tomorrow, call Jo'))[0].text).toBe('Call Jo');
+});
+
 test('makes a task of each pasted line', () => {
   const drafts = getTaskDrafts(createTypedInput('Milk\r\n\r\nBread\r\n'));
   expect(drafts.map(({ text }) => text)).toEqual(['Milk', 'Bread']);

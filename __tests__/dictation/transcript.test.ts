@@ -82,6 +82,11 @@ test.each([
     [ended('Buy milk.'), partial('Call'), partial('Call Jo'), final('Buy milk. Call Jo.')],
     'Buy milk. Call Jo.',
   ],
+  [
+    'continues a sentence across a pause',
+    [ended('Buy milk.'), partial('And tea')],
+    'Buy milk and tea',
+  ],
   ['ignores a repeated result', [ended('Buy milk.'), final('Buy milk.')], 'Buy milk.'],
   ['ignores an empty final result', [partial('Buy milk'), final('')], 'Buy milk'],
   ['joins Japanese without a space', [ended('牛乳を買う'), partial('明日')], '牛乳を買う明日'],

@@ -59,6 +59,7 @@ export const captureDraftSlice = createSlice({
     draftRemoved(state, { payload: draftId }: PayloadAction<number>) {
       state.drafts = state.drafts.filter(draft => draft.id !== draftId);
     },
+    draftsDiscarded: createInitialState,
     targetChosen(state, { payload: fileId }: PayloadAction<string | null>) {
       state.target = { fileId };
     },
@@ -87,6 +88,7 @@ export const {
   draftChanged,
   draftEditEnded,
   draftRemoved,
+  draftsDiscarded,
   targetChosen,
 } = captureDraftSlice.actions;
 

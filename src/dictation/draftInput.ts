@@ -1,6 +1,12 @@
 import type { TaskDraft } from '../markdown/types';
 import { splitIntoSegments, type InputKind } from './commands';
-import { parseDraft, toTaskDraft, type DraftOptions, type ParsedDraft } from './parseDraft';
+import {
+  formatSource,
+  parseDraft,
+  toTaskDraft,
+  type DraftOptions,
+  type ParsedDraft,
+} from './parseDraft';
 
 /** A date or flag phrase whose chip was removed from one segment. */
 export interface LiteralPhrase {
@@ -68,7 +74,7 @@ export function addLiteralPhrase(input: DraftInput, literal: LiteralPhrase): Dra
 export function splitInput(input: DraftInput): DraftInput[] {
   return previewDrafts(input).map(({ source, segmentIndex }) => ({
     ...input,
-    text: source.trim(),
+    text: formatSource(source, input.inputKind),
     literalPhrases: getLiteralPhrases(input, segmentIndex).map(phrase => ({
       segmentIndex: 0,
       phrase,

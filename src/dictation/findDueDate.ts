@@ -24,6 +24,8 @@ const OTHER_DATE_LEADER =
   /(?:\b(?:for|from|to|until|till|through|since|of|about|after|than|between|last|other|or|starting)\s+|(?:📅|⏳|🛫|➕|✅)\s*)$/i;
 const HOLIDAY_LEADER =
   /\b(?:black|good|cyber|easter|palm|ash|shrove|maundy|mothering|pancake|taco|casual)\s+$/i;
+/** As likely a person and a number as a date: "ask May first", "pay Jan 20". */
+const NAME_AND_NUMBER = /^(?:(?:jan|april|may|june) (?:first|second)|jan \d+)$/i;
 const PUBLICATION = /\b(?:usa|psychology) today$/i;
 /** A verb that is the whole text before the date, and that takes the date as its object. */
 const DATE_OBJECT_VERB = /^\s*(?:plan|review|schedule|cancel|confirm|discuss|book|block)\s+$/i;
@@ -46,7 +48,7 @@ function isClearDate(phrase: PhraseMatch): boolean {
 
   if (RANGE_CONTINUATION.test(after) || RANGE_LEADER.test(before)) return false;
   if (!hasPrefix) {
-    if (isDayOfMonth || followsDeterminer(phrase)) return false;
+    if (isDayOfMonth || NAME_AND_NUMBER.test(namedDate) || followsDeterminer(phrase)) return false;
     if (OTHER_DATE_LEADER.test(before) || DATE_OBJECT_VERB.test(before)) return false;
     if (namedDate !== '' && HOLIDAY_LEADER.test(before)) return false;
     if (PUBLICATION.test(before + match[0])) return false;

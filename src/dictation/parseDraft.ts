@@ -36,12 +36,19 @@ function trimPunctuation(text: string): string {
   return text.slice(0, keepsFullStop ? end + 1 : end).replace(LEADING_PUNCTUATION, '');
 }
 
+function capitalize(text: string): string {
+  return text.replace(LOWER_CASE_WORD, word => word.charAt(0).toUpperCase() + word.slice(1));
+}
+
+/** Gives speech a capital and trims its punctuation. Typed text only loses outer whitespace. */
+export function formatSource(text: string, inputKind: InputKind): string {
+  return inputKind === 'typed' ? text.trim() : capitalize(trimPunctuation(text));
+}
+
 function formatText(text: string, inputKind: InputKind): string {
-  if (inputKind === 'typed') return text.trim();
-  return trimPunctuation(trimPunctuation(text).replace(PREAMBLE, '')).replace(
-    LOWER_CASE_WORD,
-    word => word.charAt(0).toUpperCase() + word.slice(1),
-  );
+  const formattedText = formatSource(text, inputKind);
+  if (inputKind !== 'englishSpeech') return formattedText;
+  return formatSource(formattedText.replace(PREAMBLE, ''), inputKind);
 }
 
 /** Parses the words of one task. */
@@ -64,7 +71,8 @@ export function parseDraft(source: string, options: DraftOptions): ParsedDraft {
   if (text === '') return plainDraft;
 
   return {
-    text,
+    // "Tomorrow, call Jo" hands its capital on to the word that now comes first.
+    text: /^\p{Lu}/u.test(source) ? capitalize(text) : text,
     dueDate: date?.value ?? null,
     flag: flag?.value ?? 'none',
     datePhrase: date?.phrase ?? null,

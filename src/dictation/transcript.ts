@@ -9,6 +9,8 @@ const MIN_CONTINUATION_SHARE = 0.8;
 /** Shorter utterances are often rewritten entirely, such as "twenty five" to "25". */
 const MIN_STABLE_WORD_COUNT = 3;
 
+const LEADING_CONJUNCTION = /^(?:And|Or|But|Because) /;
+const SENTENCE_FULL_STOP = /(?<!\.\w)\.$/;
 const WORD = new RegExp(
   `[${UNSPACED_SCRIPT_RANGES}]|[^\\s.,;:!?'’${UNSPACED_SCRIPT_RANGES}]+`,
   'g',
@@ -100,7 +102,11 @@ export function addResult(transcript: Transcript, rawResult: TimedResult): Trans
 }
 
 export function getTranscriptText({ committedText, latestResult }: Transcript): string {
-  return latestResult ? appendSpeech(committedText, latestResult.transcript) : committedText;
+  if (!latestResult) return committedText;
+  // The recognizer ends an utterance with a full stop even if the speaker only paused to think.
+  const continuesSentence = LEADING_CONJUNCTION.test(latestResult.transcript);
+  const head = continuesSentence ? committedText.replace(SENTENCE_FULL_STOP, '') : committedText;
+  return appendSpeech(head, latestResult.transcript);
 }
 
 /** The number of characters at the end of the text that the recognizer may still revise. */

@@ -72,6 +72,8 @@ export function useFieldDictation(options: FieldDictationOptions): FieldDictatio
         // A later result would overwrite what was typed.
         dictation.abort();
         dictation.dismissNotice();
+        if (value === '') selectionRef.current = null;
+        recordingRef.current.text = text;
         onChangeText(text, 'keyboard');
       },
       onSelectionChange({ nativeEvent: { selection } }) {
@@ -83,6 +85,7 @@ export function useFieldDictation(options: FieldDictationOptions): FieldDictatio
       const { originalText, start, end } = recordingRef.current;
       dictation.abort();
       selectionRef.current = { start, end };
+      recordingRef.current.text = originalText;
       onChangeText(originalText, 'cancel');
     },
     async finish() {

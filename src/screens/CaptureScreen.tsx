@@ -1,4 +1,5 @@
 import { useLayoutEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import {
   composerChanged,
   composerSubmitted,
@@ -6,29 +7,30 @@ import {
 } from '../capture/captureDraftSlice';
 import { CaptureFooter } from '../components/capture/CaptureFooter';
 import { CaptureTips } from '../components/capture/CaptureTips';
+import { DiscardDraftsButton } from '../components/capture/DiscardDraftsButton';
 import { DraftList } from '../components/capture/DraftList';
 import { TargetChip } from '../components/capture/TargetChip';
 import { TargetPicker } from '../components/capture/TargetPicker';
 import { STATUS_LABELS } from '../components/dictation/statusLabels';
 import { SheetHeader } from '../components/SheetHeader';
 import { getSpeechKind } from '../dictation/commands';
-import { previewDrafts } from '../dictation/draftInput';
 import { useDraftField } from '../dictation/useDraftField';
 import type { ScreenProps } from '../navigation/types';
 import { useServices } from '../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useIsLargeText } from '../theme';
 
 export function CaptureScreen({ navigation }: ScreenProps<'Capture'>) {
   const dispatch = useAppDispatch();
   const { speech } = useServices();
-  const drafts = useAppSelector(state => state.captureDraft.drafts);
+  const isLargeText = useIsLargeText();
+  const draftCount = useAppSelector(state => state.captureDraft.drafts.length);
   const composer = useAppSelector(state => state.captureDraft.composer);
   const field = useDraftField(composer, input => dispatch(composerChanged(input)));
   const { dictation } = field;
   const [isChoosingTarget, setIsChoosingTarget] = useState(false);
 
-  const draftTaskCount = drafts.flatMap(draft => previewDrafts(draft.input)).length;
-  const taskCount = draftTaskCount + field.previews.length;
+  const taskCount = draftCount + field.previews.length;
   const hasVoiceCommands =
     dictation.isAvailable && getSpeechKind(speech.getLocale()) === 'englishSpeech';
 
@@ -40,6 +42,8 @@ export function CaptureScreen({ navigation }: ScreenProps<'Capture'>) {
   }, [dispatch, isComposerFinished]);
 
   async function saveDrafts() {
+    // The toast of a failed write would otherwise cover the row above the keyboard.
+    Keyboard.dismiss();
     await dictation.stop();
     const isSaved = await dispatch(saveCaptureDrafts());
     if (isSaved && navigation.isFocused()) navigation.goBack();
@@ -58,16 +62,19 @@ export function CaptureScreen({ navigation }: ScreenProps<'Capture'>) {
   if (isChoosingTarget) return <TargetPicker onDone={() => setIsChoosingTarget(false)} />;
 
   const idleTitle = taskCount > 1 ? 'New tasks' : 'New task';
+  const targetChip = <TargetChip isOnOwnLine={isLargeText} onPress={openTargetPicker} />;
   return (
     <>
       <SheetHeader
         title={dictation.status === 'idle' ? idleTitle : STATUS_LABELS[dictation.status]}
-        accessory={<TargetChip onPress={openTargetPicker} />}
+        accessory={!isLargeText && targetChip}
       />
+      {isLargeText && targetChip}
       <DraftList field={field} onSubmit={submitComposer}>
-        {drafts.length === 0 && !dictation.isActive && dictation.noticeCode === null && (
+        {draftCount === 0 && !dictation.isActive && dictation.noticeCode === null && (
           <CaptureTips hasVoiceCommands={hasVoiceCommands} />
         )}
+        {draftCount > 1 && !dictation.isActive && <DiscardDraftsButton />}
       </DraftList>
       <CaptureFooter
         dictation={dictation}

@@ -90,6 +90,16 @@ describe('editing', () => {
     await pressButton('Remove Call the vet');
     expect(getDraftTexts()).toEqual(['Buy milk']);
   });
+
+  test.each([
+    [true, []],
+    [false, ['Call the vet', 'Buy milk']],
+  ])('Discard all, when confirmed is %s, leaves %j', async (isConfirmed, expectedTexts) => {
+    const { dialogs } = await dictateDrafts(TWO_TASKS);
+    dialogs.setConfirmationResult(isConfirmed);
+    await pressButton('Discard all');
+    expect(getDraftTexts()).toEqual(expectedTexts);
+  });
 });
 
 describe('adding', () => {
@@ -127,6 +137,14 @@ describe('adding', () => {
     const services = await dictateDrafts(`${'word '.repeat(100)}the rest`);
     await pressButton('Add task');
     expect(services.fileSystem.getContent('Inbox.md')).toMatch(/word\n\s+the rest\n$/);
+  });
+
+  test('writes the pasted lines that are too many to show', async () => {
+    const services = await openCaptureSheet();
+    await typeTask(Array.from({ length: 130 }, (_, index) => `Task ${index}`).join('\n'));
+    expect(screen.getByText('and 30 more')).toBeOnTheScreen();
+    await pressButton('Add 130 tasks');
+    expect(getTaskLines(services)).toHaveLength(130);
   });
 
   test('writes to the file chosen with the target chip', async () => {

@@ -22,7 +22,7 @@ function selectFootnote({ settings, dictation }: RootState): string | null {
   if (!settings.dictationEnabled) return 'Dictation is off. Turn it on in the Settings tab.';
   if (dictation.permission === 'denied') return null;
   if (dictation.permission === 'granted') return 'Your voice stays on this iPhone';
-  return 'The mic asks first. Your voice stays on this iPhone.';
+  return 'The mic needs your OK. Your voice stays on this iPhone.';
 }
 
 export function CaptureFooter({

@@ -7,8 +7,8 @@ import type { IconName } from '../icons';
 const TIPS: { icon: IconName; phrase: string; effect: string; isSpoken: boolean }[] = [
   { icon: 'calendar', phrase: 'by Friday', effect: 'sets the date', isSpoken: false },
   { icon: 'flag', phrase: 'flag important', effect: 'adds a flag', isSpoken: false },
-  { icon: 'listTodo', phrase: 'next task', effect: 'starts another', isSpoken: true },
-  { icon: 'trash', phrase: 'scratch that', effect: 'starts over', isSpoken: true },
+  { icon: 'listTodo', phrase: 'next task', effect: 'starts another one', isSpoken: true },
+  { icon: 'trash', phrase: 'scratch that', effect: 'drops the current one', isSpoken: true },
 ];
 
 /** What an empty sheet understands. */

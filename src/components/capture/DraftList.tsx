@@ -4,10 +4,12 @@ import { draftEditEnded } from '../../capture/captureDraftSlice';
 import type { DraftField } from '../../dictation/useDraftField';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { sizes, spacing } from '../../theme';
+import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { DictationNotice } from '../dictation/DictationNotice';
 import { ComposerRow } from './ComposerRow';
 import { DraftRow } from './DraftRow';
+import { DraftRowLayout, draftRowStyles } from './DraftRowLayout';
 import { LiveDraftRows } from './LiveDraftRows';
 import { useScrollToRow } from './useScrollToRow';
 
@@ -15,6 +17,9 @@ interface DraftListProps {
   field: DraftField;
   onSubmit: () => void;
 }
+
+/** A pasted document must not freeze the sheet. Drafts that are not shown are still added. */
+const MAX_VISIBLE_DRAFT_COUNT = 100;
 
 const getBottom = ({ nativeEvent: { layout } }: LayoutChangeEvent) => layout.y + layout.height;
 
@@ -69,7 +74,7 @@ export function DraftList({ field, onSubmit, children }: PropsWithChildren<Draft
         style={[styles.list, isSaving && styles.locked]}
       >
         <Card>
-          {drafts.map(draft => (
+          {drafts.slice(0, MAX_VISIBLE_DRAFT_COUNT).map(draft => (
             <DraftRow
               key={draft.id}
               draft={draft}
@@ -79,6 +84,13 @@ export function DraftList({ field, onSubmit, children }: PropsWithChildren<Draft
               onLayout={event => recordRowBottom(draft.id, event)}
             />
           ))}
+          {drafts.length > MAX_VISIBLE_DRAFT_COUNT && (
+            <DraftRowLayout>
+              <AppText color="textMuted" style={draftRowStyles.text}>
+                and {drafts.length - MAX_VISIBLE_DRAFT_COUNT} more
+              </AppText>
+            </DraftRowLayout>
+          )}
           {isActive ? (
             <LiveDraftRows input={composer} field={field} />
           ) : (

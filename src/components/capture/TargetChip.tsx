@@ -2,8 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { selectCaptureTargetFileId } from '../../capture/captureDraftSlice';
 import type { RootState } from '../../store';
 import { useAppSelector } from '../../store/hooks';
+import { sizes, spacing } from '../../theme';
 import { selectFile } from '../../vault/selectors';
 import { PillButton } from '../Pill';
+
+interface TargetChipProps {
+  isOnOwnLine: boolean;
+  onPress: () => void;
+}
 
 /** Undefined when the drafts go to the inbox, as they also do if the chosen file is gone. */
 function selectTargetTitle(state: RootState): string | undefined {
@@ -11,11 +17,11 @@ function selectTargetTitle(state: RootState): string | undefined {
   return fileId === null ? undefined : selectFile(state, fileId)?.title;
 }
 
-export function TargetChip({ onPress }: { onPress: () => void }) {
+export function TargetChip({ isOnOwnLine, onPress }: TargetChipProps) {
   const title = useAppSelector(selectTargetTitle);
   const label = title ?? 'Inbox';
   return (
-    <View style={styles.container}>
+    <View style={isOnOwnLine ? styles.ownLine : styles.besideTitle}>
       <PillButton
         icon={title === undefined ? 'inbox' : 'file'}
         trailingIcon="chevronDown"
@@ -28,4 +34,11 @@ export function TargetChip({ onPress }: { onPress: () => void }) {
   );
 }
 
-const styles = StyleSheet.create({ container: { maxWidth: '40%' } });
+const styles = StyleSheet.create({
+  besideTitle: { maxWidth: '40%' },
+  ownLine: {
+    flexDirection: 'row',
+    paddingHorizontal: sizes.screenMargin,
+    paddingBottom: spacing.sm,
+  },
+});

@@ -1,4 +1,5 @@
 import { selectCaptureTargetFileId, targetChosen } from '../../capture/captureDraftSlice';
+import { INBOX_FILE_ID } from '../../capture/writeCapturedTasks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { FilePicker } from '../filePicker/FilePicker';
 import { PillButton } from '../Pill';
@@ -28,10 +29,11 @@ export function TargetPicker({ onDone }: { onDone: () => void }) {
         }
       />
       <FilePicker
-        selectedFileId={targetFileId}
+        selectedFileId={targetFileId === INBOX_FILE_ID ? null : targetFileId}
+        excludedFileId={INBOX_FILE_ID}
         leadingChoice={{
           title: 'Inbox',
-          subtitle: 'Inbox.md, created when needed',
+          subtitle: 'Sort it out later',
           icon: 'inbox',
           onSelect: () => chooseTarget(null),
         }}

@@ -4,6 +4,8 @@ import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { DraftChips } from './DraftChips';
 
+const MAX_VISIBLE_PREVIEW_COUNT = 20;
+
 interface DraftPreviewsProps {
   field: Pick<DraftField, 'previews' | 'keepPhrase'>;
   style?: StyleProp<ViewStyle>;
@@ -16,7 +18,7 @@ export function DraftPreviews({ field: { previews, keepPhrase }, style }: DraftP
   if (!hasSeveralTasks && !hasChips) return null;
   return (
     <View style={[styles.list, style]}>
-      {previews.map((preview, previewIndex) => (
+      {previews.slice(0, MAX_VISIBLE_PREVIEW_COUNT).map((preview, previewIndex) => (
         <View key={preview.segmentIndex} style={styles.preview}>
           {hasSeveralTasks && (
             <AppText variant="caption" color="textMuted" numberOfLines={2}>
@@ -26,6 +28,11 @@ export function DraftPreviews({ field: { previews, keepPhrase }, style }: DraftP
           <DraftChips preview={preview} onKeepPhrase={keepPhrase} />
         </View>
       ))}
+      {previews.length > MAX_VISIBLE_PREVIEW_COUNT && (
+        <AppText variant="caption" color="textMuted">
+          and {previews.length - MAX_VISIBLE_PREVIEW_COUNT} more
+        </AppText>
+      )}
     </View>
   );
 }
