@@ -8,12 +8,12 @@ const RELATIVE_DAY_NAMES = new Map([
   [1, 'Tomorrow'],
 ]);
 
-/** Such as "Today, 11 January" or "Friday, 7 January 2028". Both dates are `YYYY-MM-DD`. */
+/** Such as "Today, 11 January" or "Fri, 7 Jan 2028". Both dates are `YYYY-MM-DD`. */
 export function formatLongDate(calendarDate: string, currentDate: string): string {
   const date = parseISO(calendarDate);
   const today = parseISO(currentDate);
-  const dayName =
-    RELATIVE_DAY_NAMES.get(differenceInCalendarDays(date, today)) ?? format(date, 'EEEE');
+  const relativeName = RELATIVE_DAY_NAMES.get(differenceInCalendarDays(date, today));
+  if (relativeName) return `${relativeName}, ${format(date, 'd MMMM')}`;
   const isSameYear = date.getFullYear() === today.getFullYear();
-  return `${dayName}, ${format(date, isSameYear ? 'd MMMM' : 'd MMMM yyyy')}`;
+  return format(date, isSameYear ? 'EEEE, d MMMM' : 'EEE, d MMM yyyy');
 }

@@ -65,7 +65,9 @@ export function EditNotice({ editedTask, onAddAsNew }: EditNoticeProps) {
         icon: 'warning',
         tone: 'red',
         title: getFailureMessage(failure.reason, failedFileTitle ?? ''),
-        message: 'Your edits are still here. Tap Save to try again.',
+        ...(currentTask
+          ? { message: 'Your edits are still here. Tap Save to try again.' }
+          : { message: 'Your edits are still here.', action: addAsNewAction }),
       };
     }
     const reloaded = { icon: 'refresh', title: CONFLICT_MESSAGE } as const;

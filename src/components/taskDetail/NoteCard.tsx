@@ -26,6 +26,7 @@ export function NoteCard({ dictation, values, isEdited }: NoteCardProps) {
         <AppTextInput
           aria-label="Note"
           placeholder="Add a note"
+          variant="note"
           multiline
           scrollEnabled={false}
           // iOS would put spaces around a path or URL pasted into a Markdown link.
@@ -33,7 +34,7 @@ export function NoteCard({ dictation, values, isEdited }: NoteCardProps) {
           {...dictation.inputProps}
           style={styles.input}
         />
-        <MicButton dictation={dictation} label="Dictate note" size={36} />
+        <MicButton dictation={dictation} label="Dictate note" />
       </View>
       <DictationStatus dictation={dictation} style={styles.dictation} />
       <Thumbnails fileId={fileId} text={text} images={images} style={styles.thumbnails} />
@@ -41,7 +42,7 @@ export function NoteCard({ dictation, values, isEdited }: NoteCardProps) {
   );
 }
 
-const INPUT_PADDING = (sizes.touchTarget - typography.body.lineHeight) / 2;
+const INPUT_PADDING = (sizes.touchTarget - typography.note.lineHeight) / 2;
 
 const styles = StyleSheet.create({
   row: {

@@ -49,7 +49,7 @@ export function TextCard({ dictation, isDone, errorMessage, onToggle }: TextCard
           {...dictation.inputProps}
           style={styles.input}
         />
-        <MicButton dictation={dictation} label="Dictate task" size={sizes.touchTarget} />
+        <MicButton dictation={dictation} label="Dictate task" />
       </View>
       {errorMessage !== null && (
         <AppText role="alert" variant="caption" color="danger" style={styles.error}>
