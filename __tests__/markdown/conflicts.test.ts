@@ -59,6 +59,12 @@ describe('revertChange', () => {
     ],
     ['a ticked parent', subtaskDeletion, '- [ ] A\n- [x] P\n', '- [ ] A\n- [x] P\n  - [ ] S\n'],
     ['a ticked sibling', reorder, '- [ ] B\n- [x] C\n- [ ] A\n', '- [ ] A\n- [ ] B\n- [x] C\n'],
+    [
+      'a task added to the emptied file',
+      { before: '- [ ] A\n', after: '' },
+      '- [ ] N\n',
+      '- [ ] A\n- [ ] N\n',
+    ],
   ])('keeps %s', (_, change, current, expected) => {
     expect(revertChange(current, change)).toBe(expected);
   });

@@ -161,6 +161,7 @@ test('revertChange keeps lines that were added at both ends since', () => {
   );
   checkProperty(edits, ({ content, edit }) => {
     const after = applyEdit(content, edit);
+    // In an emptied file, nothing tells the start from the end.
     fc.pre(after !== '');
     expect(revertChange(wrap(after), { before: content, after })).toBe(wrap(content));
   });

@@ -62,10 +62,11 @@ function replaceText(body: string, text: string): string {
   if (start >= end) return `${text} ${body}`;
 
   const innerFields = fields.filter(field => field.start > start && field.end < end);
+  const oldText = removeFields(body, fields);
   const insertions = innerFields.map(field => {
     const earlier = fields.filter(other => other.start < field.start);
     const before = removeFields(body.slice(0, field.start), earlier);
-    const after = getBodyText(body).slice(before.length).trim();
+    const after = oldText.slice(before.length).trim();
     return { offset: findFieldOffset(text, before, after), field };
   });
 

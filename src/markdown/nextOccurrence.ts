@@ -41,16 +41,16 @@ export function createNextBody(body: string, currentDate: string): string | null
 
 /** True when a sibling of `block` under the same heading already is the occurrence `nextBody`. */
 export function hasOccurrence(structure: Structure, block: TaskBlock, nextBody: string): boolean {
-  const headings = findHeadings(structure);
+  const headingIndexes = findHeadings(structure).map(heading => heading.lineIndex);
+  const sectionStart = headingIndexes.filter(index => index < block.lineIndex).at(-1) ?? -1;
+  const sectionEnd = headingIndexes.find(index => index > block.lineIndex) ?? Infinity;
   const isUnchangedCopy = removeBlockId(splitTaskLine(structure, block).body) === nextBody;
   return structure.blocks.some(other => {
     if (other === block || other.parent !== block.parent) return false;
+    if (other.lineIndex < sectionStart || other.lineIndex > sectionEnd) return false;
     const line = splitTaskLine(structure, other);
     if (!line.body.startsWith(nextBody) || removeBlockId(line.body) !== nextBody) return false;
     // Without a new date, a completed twin is an earlier occurrence, not the next one.
-    if (isUnchangedCopy && isDone(line)) return false;
-    return headings.every(
-      ({ lineIndex }) => lineIndex < block.lineIndex === lineIndex < other.lineIndex,
-    );
+    return !(isUnchangedCopy && isDone(line));
   });
 }

@@ -80,7 +80,8 @@ export function revertChange(currentContent: string, change: ContentChange): str
   for (const isRetry of [false, true]) {
     const splices = undoHunks.map(hunk => {
       // Restored lines first try to follow the line above them; at the top, to precede the next.
-      const isAfterInsertion = isRetry || hunk.start === 0;
+      const isAtTop = hunk.start === 0 && afterLines.length > 0;
+      const isAfterInsertion = isAtTop !== isRetry;
       return createSplice(hunk, shiftHunk(hunk, laterHunks, isAfterInsertion), beforeLines);
     });
     const { lines } = applySplices(current.lines, splices);
