@@ -21,6 +21,8 @@ jest.mock('react-native-device-info', () =>
   jest.requireActual('react-native-device-info/jest/react-native-device-info-mock'),
 );
 
+jest.useFakeTimers();
+
 const services = createNativeServices();
 
 test('the scan and the settings are stored separately', async () => {

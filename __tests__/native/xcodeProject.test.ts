@@ -17,6 +17,11 @@ const readPlist = pathInIos => plist.parse(readText(path.join('ios', pathInIos))
 const readTargetPlist = (target, settingName) =>
   readPlist(target.getDefaultBuildSetting(settingName));
 
+const getBuildSettings = (target, configurationName) =>
+  target.props.buildConfigurationList.props.buildConfigurations.find(
+    configuration => configuration.props.name === configurationName,
+  ).props.buildSettings;
+
 /** Paths relative to the repository. */
 const listPhasePaths = phase =>
   phase.props.files.map(file => path.join('ios', file.props.fileRef.props.path));
@@ -26,9 +31,7 @@ describe.each([
   ['widget', widget, `${bundleIdentifier}.widget`],
 ])('the %s target', (_name, target, expectedIdentifier) => {
   test.each(['Debug', 'Release'])('builds for iPhone and iOS 18 in %s', configurationName => {
-    const { buildSettings } = target.props.buildConfigurationList.props.buildConfigurations.find(
-      configuration => configuration.props.name === configurationName,
-    ).props;
+    const buildSettings = getBuildSettings(target, configurationName);
     expect(buildSettings.PRODUCT_BUNDLE_IDENTIFIER).toBe(expectedIdentifier);
     expect(Number(buildSettings.TARGETED_DEVICE_FAMILY)).toBe(1);
     expect(Number(buildSettings.IPHONEOS_DEPLOYMENT_TARGET)).toBe(18);
@@ -79,6 +82,12 @@ describe('the app', () => {
   test('compiles the Siri intent', () => {
     expect(listPhasePaths(app.getSourcesBuildPhase())).toEqual(
       expect.arrayContaining(listFiles('targets/capture-intent', '.swift')),
+    );
+  });
+
+  test('writes a source map in Release, as the size check of the bytecode assumes', () => {
+    expect(getBuildSettings(app, 'Release').SOURCEMAP_FILE).toBe(
+      '$(DERIVED_FILE_DIR)/main.jsbundle.map',
     );
   });
 
