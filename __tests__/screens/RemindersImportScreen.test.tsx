@@ -48,7 +48,11 @@ test('the target can be changed without losing the selection', async () => {
 test('a double tap imports once', async () => {
   const { getInbox } = await openImport();
   const button = screen.getByRole('button', { name: 'Import 2 reminders' });
-  await act(() => Promise.all([fireEvent.press(button), fireEvent.press(button)]));
+  // One `act` scope, so that no render disables the button between the taps.
+  await act(async () => {
+    await fireEvent.press(button);
+    await fireEvent.press(button);
+  });
   await flushPromises();
   expect(getInbox()).toBe(WITH_BOTH);
 });

@@ -24,7 +24,7 @@ export function RemindersImportScreen() {
         <EmptyState
           icon="lock"
           title="Reminders access is off"
-          message="Allow Reminders for Tickjot in iPhone Settings, then pick the ones to bring into your notes."
+          message="Allow Tickjot to see your reminders, then pick the ones to bring in."
         >
           <OpenSettingsButton />
         </EmptyState>
@@ -34,7 +34,7 @@ export function RemindersImportScreen() {
           icon="warning"
           tone="amber"
           title="Reminders didn’t load"
-          message="Nothing was changed. Give it another go."
+          message="Nothing has been changed."
         >
           <Button label="Try again" hint="Loads your reminders again" onPress={reload} />
         </EmptyState>
@@ -43,7 +43,7 @@ export function RemindersImportScreen() {
         <EmptyState
           icon="bell"
           title="No open reminders"
-          message="When Reminders has something to do, you can bring it into your notes from here."
+          message="New reminders will show up here, ready to bring into your notes."
         >
           <Button
             variant="tonal"

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { useHeaderTitle } from '../../hooks/useHeaderTitle';
@@ -6,42 +5,19 @@ import { useScrollContentStyle } from '../../hooks/useScreenInsets';
 import { formatReminderCount } from '../../reminders/importReminders';
 import type { ReminderSection } from '../../reminders/reminderSections';
 import { useReminderImport } from '../../reminders/useReminderImport';
-import { selectRemindersFileId, useReminderSelection } from '../../reminders/useReminderSelection';
-import { useAppSelector } from '../../store/hooks';
+import { useReminderSelection } from '../../reminders/useReminderSelection';
 import { spacing, useIsLargeText } from '../../theme';
-import { selectFileTitle } from '../../vault/selectors';
 import { Button } from '../Button';
 import { Card, CardItem } from '../Card';
 import { EmptyState } from '../EmptyState';
-import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
 import { ScreenFooter } from '../ScreenFooter';
-import { ScreenTitle } from '../ScreenTitle';
 import { SectionLabel } from '../SectionLabel';
 import { SwitchRow } from '../SwitchRow';
 import { ReminderListFilter } from './ReminderListFilter';
+import { ReminderPickerTitle } from './ReminderPickerTitle';
 import { ReminderRow } from './ReminderRow';
 import { useSelectAllButton } from './useSelectAllButton';
-
-function ReminderPickerTitle() {
-  const navigation = useNavigation();
-  const fileTitle = useAppSelector(state => selectFileTitle(state, selectRemindersFileId(state)));
-  return (
-    <ScreenTitle
-      title="Reminders"
-      subtitle={`Pick the ones to bring into ${fileTitle}`}
-      accessory={
-        <IconButton
-          icon="directoryMove"
-          tone="accent"
-          label="Change file"
-          hint="Chooses the file that the reminders go into"
-          onPress={() => navigation.navigate('FileSetting', { setting: 'remindersFileId' })}
-        />
-      }
-    />
-  );
-}
 
 export function ReminderPicker({ sections }: { sections: ReminderSection[] }) {
   const selection = useReminderSelection(sections);
