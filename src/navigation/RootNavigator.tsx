@@ -30,12 +30,14 @@ import {
 } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
+import { useLinkNavigation } from './useLinkNavigation';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator() {
   const theme = useTheme();
   const hasVaultAccess = useAppSelector(selectHasVaultAccess);
+  useLinkNavigation();
   return (
     <NavigationContainer ref={navigationRef} theme={getNavigationTheme(theme)}>
       <Stack.Navigator

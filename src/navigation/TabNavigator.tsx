@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { ListsScreen } from '../screens/ListsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { TasksScreen } from '../screens/TasksScreen';
 import { useUnsavedEditRecovery } from '../taskDetail/useUnsavedEditRecovery';
 import { ScreenLayout } from './ScreenLayout';
 import { TabBar } from './TabBar';
@@ -17,6 +18,7 @@ export function TabNavigator() {
       tabBar={props => <TabBar {...props} />}
     >
       <Tab.Screen name="Lists" component={ListsScreen} />
+      <Tab.Screen name="Tasks" component={TasksScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

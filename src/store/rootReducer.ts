@@ -8,6 +8,7 @@ import { listDraftsSlice } from '../fileList/listDraftsSlice';
 import { rewardSlice } from '../reward/rewardSlice';
 import type { Services } from '../services';
 import { unsavedEditsSlice } from '../taskDetail/unsavedEditsSlice';
+import { reduceTaskOrder } from '../tasks/taskOrderReducer';
 import { reduceScan } from '../vault/scanReducer';
 import { vaultSlice } from '../vault/vaultSlice';
 import { createScanPersistConfig } from './scanPersistence';
@@ -36,6 +37,7 @@ export function createRootReducer({ storage, scanStorage }: Services) {
     reward: persistSlice(rewardSlice, ['date', 'completedTextHashes']),
     scan: persistReducer(createScanPersistConfig(scanStorage), reduceScan),
     settings: persistSlice(settingsSlice),
+    taskOrder: reduceTaskOrder,
     taskRows: taskRowsSlice.reducer,
     toast: toastSlice.reducer,
     unsavedEdits: persistSlice(unsavedEditsSlice),

@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { selectVaultOverview } from '../../lists/selectors';
+import { selectCompletedCount } from '../../reward/rewardSlice';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsTaskOrderComplete } from '../../tasks/selectors';
+import { spacing } from '../../theme';
+import { formatCount } from '../../utils/formatCount';
+import { EmptyState } from '../EmptyState';
+import { ListsEmptyState } from '../lists/ListsEmptyState';
+
+/** The Tasks tab without a row. */
+export function TasksEmptyState({ isSearching }: { isSearching: boolean }) {
+  return isSearching ? <NoSearchResults /> : <NoOpenTasks />;
+}
+
+function NoSearchResults() {
+  return (
+    // It does not grow, so it stays near the search field and above the keyboard.
+    <View style={styles.noResults}>
+      <EmptyState
+        icon="search"
+        tone="neutral"
+        title="No open task matches"
+        message="Try fewer words. Search looks in tasks, their notes and list names."
+      />
+    </View>
+  );
+}
+
+function NoOpenTasks() {
+  const currentDate = useCurrentDate();
+  const doneCount = useAppSelector(state => selectCompletedCount(state, currentDate));
+  const isComplete = useAppSelector(selectIsTaskOrderComplete);
+  const hasScanFailed = useAppSelector(state => state.vault.scanStatus === 'failed');
+  const { listedFileCount, filesWithTasksCount } = useFocusedSelector(selectVaultOverview);
+
+  if (!isComplete && !hasScanFailed) {
+    return <EmptyState title="Looking for tasks…" message="They appear here as they are found." />;
+  }
+  // The cause is the directory or the filter, and the remedies are the same as in Lists.
+  if (hasScanFailed || (listedFileCount === 0 && filesWithTasksCount > 0)) {
+    return <ListsEmptyState filesWithTasksCount={filesWithTasksCount} />;
+  }
+  if (doneCount > 0) {
+    const message = `You finished ${formatCount(doneCount, 'task')} today. Enjoy it.`;
+    return <EmptyState icon="check" title="All done" message={message} />;
+  }
+  return (
+    <EmptyState
+      icon="listChecks"
+      title="Nothing to do right now"
+      message="When something comes to mind, add it and it will wait for you here."
+    />
+  );
+}
+
+const styles = StyleSheet.create({ noResults: { paddingTop: spacing.lg } });
