@@ -7,7 +7,11 @@ export interface AppTextProps extends TextProps {
 }
 
 // Titles start large, so they scale less: a single word must still fit the screen's width.
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.5, heading: 2, tab: 1.2 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  title: 1.5,
+  heading: 1.6,
+  tab: 1.2,
+};
 
 export function AppText({
   variant = 'body',

@@ -1,51 +1,22 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { sizes, type ColorName } from '../theme';
-import { AppPressable } from './AppPressable';
+import type { ColorName } from '../theme';
 import { AppText } from './AppText';
+import { ButtonBase, type ButtonBaseProps } from './ButtonBase';
 
-interface TextButtonProps {
-  label: string;
-  hint: string;
-  onPress: () => void;
+interface TextButtonProps extends ButtonBaseProps {
   color?: ColorName;
   isStrong?: boolean;
-  isDisabled?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function TextButton({
-  label,
-  hint,
-  onPress,
-  color = 'accent',
-  isStrong = false,
-  isDisabled = false,
-  style,
-}: TextButtonProps) {
+export function TextButton({ color = 'accent', isStrong = false, ...button }: TextButtonProps) {
   return (
-    <AppPressable
-      aria-label={label}
-      accessibilityHint={hint}
-      disabled={isDisabled}
-      onPress={onPress}
-      style={[styles.button, style]}
-    >
+    <ButtonBase {...button}>
       <AppText
         variant={isStrong ? 'bodyStrong' : 'body'}
-        color={isDisabled ? 'controlBorder' : color}
+        color={button.isDisabled ? 'controlBorder' : color}
         maxFontSizeMultiplier={1.5}
       >
-        {label}
+        {button.label}
       </AppText>
-    </AppPressable>
+    </ButtonBase>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

@@ -39,6 +39,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             aria-selected={isSelected}
             aria-label={route.name}
             accessibilityHint={hint}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={route.name}
             onPress={selectTab}
             style={styles.tab}
           >

@@ -14,7 +14,6 @@ export const lightColors = {
   danger: '#B3303F',
   toastBackground: '#1C2530',
   onToast: '#FFFFFF',
-  switchThumb: '#FFFFFF',
   viewerBackground: '#000000',
   viewerControl: '#262626',
   onViewer: '#FFFFFF',

@@ -13,6 +13,14 @@ import { ChoiceRow } from '../Row';
 import { SearchField } from '../SearchField';
 import { SectionLabel } from '../SectionLabel';
 
+export interface LeadingChoice {
+  title: string;
+  subtitle?: string;
+  icon: IconName;
+  /** The file that the choice stands for, which then has no row of its own. */
+  fileId?: string;
+}
+
 interface FilePickerProps {
   onSelect: (fileId: string) => void;
   /** Null selects `leadingChoice`. */
@@ -20,7 +28,7 @@ interface FilePickerProps {
   excludedFileId?: string;
   /** Omits the files that the filter hides, which otherwise follow the lists. */
   isLimitedToLists?: boolean;
-  leadingChoice?: { title: string; subtitle?: string; icon: IconName; onSelect: () => void };
+  leadingChoice?: LeadingChoice & { onSelect: () => void };
 }
 
 /** Rereads the index only when a scan completes, so that a write does not sort the vault again. */
@@ -51,8 +59,9 @@ export function FilePicker({
   const contentStyle = useScrollContentStyle();
   const isSearching = query.trim() !== '';
 
+  const visibleLeadingChoice = isSearching ? undefined : leadingChoice;
   const matches = searchFileChoices(useFileChoices(), query).filter(
-    ({ file }) => file.id !== excludedFileId,
+    ({ file }) => file.id !== excludedFileId && file.id !== visibleLeadingChoice?.fileId,
   );
   const listedChoices = matches.filter(choice => choice.isListed);
   const hiddenChoices = isLimitedToLists ? [] : matches.filter(choice => !choice.isListed);
@@ -80,13 +89,15 @@ export function FilePicker({
     );
   }
 
-  const leadingCard = leadingChoice && !isSearching && (
+  const leadingCard = visibleLeadingChoice && (
     <Card style={styles.leadingCard}>
       <ChoiceRow
-        {...leadingChoice}
+        {...visibleLeadingChoice}
         hint="Chooses this option"
-        isSelected={selectedFileId === null}
-        onPress={leadingChoice.onSelect}
+        isSelected={
+          selectedFileId === null || selectedFileId === (visibleLeadingChoice.fileId ?? null)
+        }
+        onPress={visibleLeadingChoice.onSelect}
       />
     </Card>
   );
@@ -114,7 +125,7 @@ export function FilePicker({
         keyExtractor={({ file }) => file.id}
         renderItem={renderChoice}
         initialNumToRender={14}
-        ListHeaderComponent={leadingCard || undefined}
+        ListHeaderComponent={leadingCard}
         ListEmptyComponent={leadingCard ? undefined : emptyState}
         contentContainerStyle={contentStyle}
         automaticallyAdjustKeyboardInsets

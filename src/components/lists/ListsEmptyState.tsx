@@ -9,7 +9,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 
-const NO_MATCH_TITLE = 'No files with tasks match your filter';
+const NO_MATCH_TITLE = 'No files with tasks\nmatch your filter';
 
 /** Lists without a row: still reading, failed, hidden by the filter, or without any task. */
 export function ListsEmptyState({ filesWithTasksCount }: { filesWithTasksCount: number }) {

@@ -3,7 +3,7 @@ import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useRescan } from '../../lists/useRescan';
 import { selectCompletedCount } from '../../reward/rewardSlice';
 import { useAppSelector } from '../../store/hooks';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { Notice } from '../Notice';
 import { Pill } from '../Pill';
 import { TabScreenTitle } from '../TabScreen';
@@ -20,17 +20,18 @@ export function ListsHeader({ hasRows, openCount }: ListsHeaderProps) {
   const completedCount = useAppSelector(state => selectCompletedCount(state, currentDate));
   const directoryName = useAppSelector(state => state.vault.directory?.name ?? '');
   const hasScanFailed = useAppSelector(state => state.vault.scanStatus === 'failed');
+  const isLargeText = useIsLargeText();
+  const completedPill = completedCount > 0 && (
+    <Pill tone="accent" icon="check" label={`${completedCount} done today`} />
+  );
   return (
     <View>
       <TabScreenTitle
         title="Lists"
         subtitle={hasRows ? `${directoryName} · ${openCount.toLocaleString()} open` : directoryName}
-        accessory={
-          completedCount > 0 && (
-            <Pill tone="accent" icon="check" label={`${completedCount} done today`} />
-          )
-        }
+        accessory={!isLargeText && completedPill}
       />
+      {isLargeText && completedPill && <View style={styles.pillRow}>{completedPill}</View>}
       <ScanProgressBar />
       {hasScanFailed && hasRows && (
         <Notice
@@ -45,4 +46,7 @@ export function ListsHeader({ hasRows, openCount }: ListsHeaderProps) {
   );
 }
 
-const styles = StyleSheet.create({ notice: { marginBottom: spacing.md } });
+const styles = StyleSheet.create({
+  pillRow: { alignItems: 'flex-start', marginBottom: spacing.md },
+  notice: { marginBottom: spacing.md },
+});

@@ -23,14 +23,10 @@ export function FileSettingRow({ setting }: { setting: FileSettingName }) {
     <PressableRow
       icon={icon}
       title={title}
-      subtitle={
-        isMissing && fileId !== null
-          ? `${getFileName(fileId)} was renamed or deleted. Choose again.`
-          : undefined
-      }
+      subtitle={isMissing && fileId !== null ? getFileName(fileId) : undefined}
       value={isMissing ? 'Missing' : fileTitle}
       valueColor={isMissing ? 'danger' : 'textMuted'}
-      hint="Opens the file picker"
+      hint={isMissing ? 'It was renamed or deleted. Choose it again' : 'Opens the file picker'}
       onPress={() => navigation.navigate('FileSetting', { setting })}
     />
   );

@@ -1,18 +1,21 @@
-import type { IconName } from '../icons';
+import { INBOX_FILE_ID } from '../../capture/writeCapturedTasks';
 import type { FileSettingName } from '../../navigation/types';
+import type { LeadingChoice } from '../filePicker/FilePicker';
+import type { IconName } from '../icons';
 
 interface FileSettingText {
   title: string;
   icon: IconName;
   description: string;
   /** What a null value means. */
-  defaultChoice: { title: string; subtitle: string; icon: IconName };
+  defaultChoice: LeadingChoice;
 }
 
 const INBOX_CHOICE = {
   title: 'Inbox',
   subtitle: 'Default, created when needed',
   icon: 'inbox',
+  fileId: INBOX_FILE_ID,
 } as const;
 
 export const FILE_SETTINGS: Record<FileSettingName, FileSettingText> = {
