@@ -100,8 +100,12 @@ test('a note reads back as typed, apart from escapes', () => {
 test('an add creates its tasks, in order, and changes no other', () => {
   checkProperty(filterEdits('add', 'addMany'), ({ content, edit }) => {
     const added = (edit.drafts ?? [edit.draft]).map(({ text, dueDate = null, flag = 'none' }) => ({
-      ...{ text, dueDate, flag },
-      ...{ done: false, depth: 0, note: expect.any(String) },
+      text,
+      dueDate,
+      flag,
+      done: false,
+      depth: 0,
+      note: expect.any(String),
     }));
     const existing = parseTasks(content).map(getFields);
     expect(parseTasks(applyEdit(content, edit)).map(getFields)).toEqual(

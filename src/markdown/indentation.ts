@@ -26,8 +26,8 @@ export const NO_PREFIX: LinePrefix = { quoteDepth: 0, quote: '', whitespace: '' 
 export function countColumns(text: string): number {
   if (!text.includes('\t')) return text.length;
   let columns = 0;
-  for (const character of text) {
-    columns += character === '\t' ? TAB_WIDTH - (columns % TAB_WIDTH) : 1;
+  for (let offset = 0; offset < text.length; offset++) {
+    columns += text[offset] === '\t' ? TAB_WIDTH - (columns % TAB_WIDTH) : 1;
   }
   return columns;
 }
