@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import './phone.css';
 
 const LONG_PRESS_MS = 300;
@@ -30,4 +31,6 @@ function reportColumnWidth(): void {
 export function emulatePhone(): void {
   preventScrollAfterLongPress();
   reportColumnWidth();
+  // react-native-web always reports a screen reader, which lengthens toasts and delays dictation.
+  AccessibilityInfo.isScreenReaderEnabled = () => Promise.resolve(false);
 }

@@ -45,3 +45,27 @@ input,
 textarea {
   outline: none;
 }
+
+/* react-native-web draws a Material switch: a track, a thumb and an input. This is the iOS shape. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > div:first-child {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > div:nth-child(2) {
+    width: 27px !important;
+    height: 27px !important;
+    margin: 0 !important;
+    inset: 2px auto auto 2px;
+    background: #fff !important;
+    transition: translate 0.15s;
+  }
+
+  &:has(> input:checked) > div:nth-child(2) {
+    translate: 20px;
+  }
+}
