@@ -28,7 +28,7 @@ const NEXT_TASK_NOUN_LEADER = /\b(?:to|for|on|of|about|very)\s+$/i;
 const SCRATCH_PROSE_LEADER =
   /\b(?:to|not|never|can|will|might|from|deep|big|small|long|little|new|old|nasty|cat|paint|\w+n['’]t)\s+$/i;
 const SCRATCH_PROSE_FOLLOWER = /^\s+(?:itch|is|was|has|keeps|appeared|won['’]t)\b/i;
-const TRAILING_CONNECTIVE = /(?:^|[.,;!?]\s*|\s(?=and\b))(?:(?:and|then|okay|ok|so),?\s*)+$/i;
+const TRAILING_CONNECTIVE = /(?:^|[.,;!?]\s*|\s(?=and\b))(?:(?:and|then|okay|ok|so),?\s*){1,3}$/i;
 
 function isNextTaskCommand(phrase: PhraseMatch, inputKind: InputKind): boolean {
   if (NEXT_TASK_NOUN_FOLLOWER.test(phrase.after)) return false;

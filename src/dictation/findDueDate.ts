@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { DAY_PART, NAMED_DATE, RELATIVE_DATE } from './datePatterns';
 import {
   endsClause,
@@ -10,7 +11,8 @@ import {
 import { resolveDate } from './resolveDate';
 
 // In "stop by Friday" the preposition belongs to the verb, and so does "on" before "tomorrow".
-const DEADLINE_PREFIX = '(?:is )?due(?: on| by)?|(?<!\\b(?:stop|drop|swing|pop|come) )by';
+const DEADLINE_PREFIX =
+  "(?:(?:it|which|that)(?:['’]s| is) |is )?due(?: on| by)?|(?<!\\b(?:stop|drop|swing|pop|come) )by";
 const DATE_PHRASE = new RegExp(
   `\\b(?:(?<deadlinePrefix>${DEADLINE_PREFIX}) )?` +
     `(?:(?<onPrefix>on) (?=(?:${NAMED_DATE})\\b))?` +
@@ -23,7 +25,7 @@ const DATE_PHRASE = new RegExp(
 const OTHER_DATE_LEADER =
   /(?:\b(?:for|from|to|until|till|through|since|of|about|after|than|between|last|other|or|starting)\s+|(?:📅|⏳|🛫|➕|✅)\s*)$/i;
 const HOLIDAY_LEADER =
-  /\b(?:black|good|cyber|easter|palm|ash|shrove|maundy|mothering|pancake|taco|casual)\s+$/i;
+  /\b(?:black|good|cyber|easter|palm|ash|shrove|maundy|mothering|pancake|taco|casual|happy)\s+$/i;
 /** As likely a person and a number as a date: "ask May first", "pay Jan 20". */
 const NAME_AND_NUMBER = /^(?:(?:jan|april|may|june) (?:first|second)|jan \d+)$/i;
 const PUBLICATION = /\b(?:usa|psychology) today$/i;
@@ -32,13 +34,17 @@ const DATE_OBJECT_VERB = /^\s*(?:plan|review|schedule|cancel|confirm|discuss|boo
 
 /** Words that can follow a date without making it part of a name, as "roast" follows "Sunday". */
 const CLAUSE_CONTINUATION =
-  /^\s+(?:#\S|\d{1,2}(?::\d\d|\s?[ap]\.?m)|(?:at|about|after|and|around|because|before|between|but|by|first thing|flag(?:ged)?|for|from|if|in|mark|next|on|please|re|so|then|to|when|with)\b)/i;
+  /^\s+(?:#\S|\d{1,2}(?::\d\d|\s?[ap]\.?m)|(?:at|about|after|and|around|as well|because|before|between|but|by|first thing|flag(?:ged)?|for|from|I think|if|in|mark|next|on|please|re|so|sometime|then|to|when|with)\b)/i;
 const RANGE_CONTINUATION = new RegExp(
   `^\\s*(?:,|[-–]|to|and)\\s*(?:on )?(?:${NAMED_DATE}|tomorrow)\\b(?!['’])`,
   'i',
 );
+const DAY_RANGE_CONTINUATION = /^\s*(?:[-–]|to|and) (?:the )?\d{1,2}(?:st|nd|rd|th|\W*$)/i;
 const RANGE_LEADER = new RegExp(`\\b(?:${NAMED_DATE}|today|tomorrow)\\s*(?:,|[-–]|and)\\s*$`, 'i');
 const SUBJECT_CONTINUATION = /^\s+(?:is|was|will|would|never)\b/i;
+
+/** Each partial result repeats every earlier phrase, and resolving them is the costliest step. */
+const resolveCachedDate = lruMemoize(resolveDate, { maxSize: 64 });
 
 function isClearDate(phrase: PhraseMatch): boolean {
   const { before, after, match } = phrase;
@@ -47,8 +53,11 @@ function isClearDate(phrase: PhraseMatch): boolean {
   const isDayOfMonth = /^the \d+\w\w$/i.test(namedDate);
 
   if (RANGE_CONTINUATION.test(after) || RANGE_LEADER.test(before)) return false;
+  if (/\d/.test(namedDate) && DAY_RANGE_CONTINUATION.test(after)) return false;
   if (!hasPrefix) {
-    if (isDayOfMonth || NAME_AND_NUMBER.test(namedDate) || followsDeterminer(phrase)) return false;
+    if (isDayOfMonth || NAME_AND_NUMBER.test(namedDate)) return false;
+    // "The Sunday" and "my next week" are nouns, but "at Sam's tomorrow" is a date.
+    if (followsDeterminer(phrase) && !/^to/i.test(match[0])) return false;
     if (OTHER_DATE_LEADER.test(before) || DATE_OBJECT_VERB.test(before)) return false;
     if (namedDate !== '' && HOLIDAY_LEADER.test(before)) return false;
     if (PUBLICATION.test(before + match[0])) return false;
@@ -80,7 +89,7 @@ export function findDueDate(
     const phrase = (relativeDate ?? namedDate).toLowerCase();
     if (literalPhrases.includes(phrase) || !isClearDate(candidate)) continue;
 
-    const value = resolveDate(phrase, currentDate);
+    const value = resolveCachedDate(phrase, currentDate);
     if (value === null) continue;
     const { start, end } = candidate;
     return { value, phrase, start, end, replacement: getReplacement(candidate, phrase) };
