@@ -24,7 +24,7 @@ describe('after a change in the Calendar app', () => {
   ])('a task whose event was %s has one event on its date', async (_, editEvent) => {
     const app = await startMirror();
     app.calendar.setEvents(app.calendar.getEvents().flatMap(editEvent));
-    await app.rescan();
+    await app.enterForeground();
     expect(app.getEventLabels()).toEqual([BANK_EVENT]);
   });
 
@@ -39,14 +39,14 @@ describe('after a change in the Calendar app', () => {
     const app = await startMirror();
     editEvents(app, { calendarId: 'home-2' });
     app.calendar.setCalendars([{ ...sampleCalendars[0], id: 'home-2' }]);
-    await app.rescan();
+    await app.enterForeground();
     expect(app.getState().settings).toMatchObject({ calendarMirror: true, calendarId: 'home-2' });
   });
 
   test('a deleted calendar turns the mirror off instead of filling another', async () => {
     const app = await startMirror();
     app.calendar.setCalendars(sampleCalendars.slice(1));
-    await app.rescan();
+    await app.enterForeground();
     expect([app.getState().settings.calendarMirror, app.getEventLabels()]).toEqual([false, []]);
     expect(app.getToast().message).toContain('the calendar you chose is gone');
   });
@@ -88,7 +88,7 @@ describe('events far in the past and future', () => {
   test('are found without a query of the years between', async () => {
     const app = await startMirror({ 'a.md': FAR_TASKS });
     const listEvents = jest.spyOn(app.calendar, 'listEvents');
-    await app.rescan();
+    await app.enterForeground();
     const ranges = listEvents.mock.calls.map(([query]) => `${query.startDate} ${query.endDate}`);
     expect(ranges.sort()).toEqual([
       '1970-01-01 1970-12-31',

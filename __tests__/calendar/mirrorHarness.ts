@@ -24,6 +24,10 @@ function attachMirror(app) {
     stop,
     run,
     rescan: () => run(restoreVault()),
+    enterForeground() {
+      app.services.lifecycle.emit('foreground');
+      return run(restoreVault());
+    },
     getEventLabels: () =>
       calendar
         .getEvents()

@@ -116,12 +116,15 @@ describe('no event is lost', () => {
     expect([app.getFileIds(), app.getEventLabels()]).toEqual([[], [BANK_EVENT]]);
   });
 
-  test('to an unreadable directory', async () => {
+  test('to an unreadable directory, until it proves empty', async () => {
     const app = await relaunchWithoutSavedScan(await startMirror({ 'work/a.md': BANK }));
     const listing = { entries: [], unreadableDirectoryPaths: ['work'], nextCursor: null };
-    jest.spyOn(app.fileSystem, 'listFiles').mockResolvedValue(listing);
+    jest.spyOn(app.fileSystem, 'listFiles').mockResolvedValueOnce(listing);
     await app.rescan();
     expect([app.getFileIds(), app.getEventLabels()]).toEqual([[], [BANK_EVENT]]);
+    app.fileSystem.deleteFile('work/a.md');
+    await app.rescan();
+    expect(app.getEventLabels()).toEqual([]);
   });
 });
 
@@ -141,6 +144,13 @@ describe('among 1,000 dated tasks', () => {
     await (await relaunchMirror(app)).rescan();
     expect(listEvents).toHaveBeenCalled();
     expect([app.calendar.getEvents().length, countWrites()]).toEqual([1000, 0]);
+  });
+
+  test('a rescan that finds no change lists no events', async () => {
+    const app = await startLargeMirror();
+    const listEvents = jest.spyOn(app.calendar, 'listEvents');
+    await app.rescan();
+    expect(listEvents).not.toHaveBeenCalled();
   });
 
   test('one tick makes one write', async () => {

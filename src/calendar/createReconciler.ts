@@ -1,20 +1,23 @@
 import type { Services } from '../services';
 import type { AppStore, RootState } from '../store';
 import { settingsChanged } from '../store/settingsSlice';
+import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { diffFileIndexes, getAllFiles, type FileIndex } from '../vault/fileIndex';
 import { selectFileIndex, selectHasVaultAccess } from '../vault/selectors';
-import { loadEventCache, type EventCache } from './eventCache';
+import { createEventCache, type EventCache } from './eventCache';
 import { createEventYears } from './eventYears';
 import { disableMirror } from './mirrorSettings';
 import { planEvents, selectMirroredTasks } from './planEvents';
 
 /** Always listed, to find an event that the user moved or that an earlier install created. */
 const NEARBY_YEAR_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
+/** Bounds the planning between two calendar writes, which yield to the screen. */
+const FILE_BATCH_SIZE = 500;
 
 /** `skipped`: a later state change requests the work. `stale`: the events must be listed again. */
 type Outcome = 'reconciled' | 'skipped' | 'stale';
 
-/** The calendar as last reconciled. An edit is compared with it and needs no listing. */
+/** The calendar as last reconciled. An edit or a scan is compared with it and needs no listing. */
 interface Baseline {
   listingKey: string;
   calendarId: string;
@@ -22,9 +25,10 @@ interface Baseline {
   index: FileIndex;
 }
 
-/** Changes with each scan and each setting that can affect the events of any file. */
+/** Changes with whatever affects the events of files whose own records are unchanged. */
 export function selectListingKey({ settings, vault }: RootState): string {
-  return [settings.calendarMirror, settings.calendarId, settings.filterMode, vault.scanId].join();
+  const { calendarMirror, calendarId, filterMode } = settings;
+  return [calendarMirror, calendarId, filterMode, ...vault.unreadableDirectoryPaths].join();
 }
 
 /** False while a file that is missing from the index may still exist. */
@@ -38,26 +42,28 @@ export function createReconciler(store: AppStore, { calendar, storage }: Service
   const eventYears = createEventYears(storage);
   let baseline: Baseline | null = null;
 
-  const listEvents = async () => loadEventCache(calendar, await eventYears.getDateRanges());
+  async function listEvents(): Promise<EventCache> {
+    const cache = createEventCache(calendar);
+    await cache.listEvents(await eventYears.getDateRanges());
+    return cache;
+  }
 
   async function updateFiles(
     state: RootState,
     fileIds: string[],
     { cache, calendarId }: Pick<Baseline, 'cache' | 'calendarId'>,
   ): Promise<Outcome> {
-    const knownFiles = fileIds.flatMap(fileId => {
-      const tasks = selectMirroredTasks(state, fileId);
-      return tasks ? [{ tasks, events: cache.getEvents(fileId) }] : [];
-    });
-    const plan = planEvents(
-      knownFiles.flatMap(({ tasks }) => tasks),
-      knownFiles.flatMap(({ events }) => events),
-      calendarId,
-    );
-    const years = plan.eventsToCreate.map(({ date }) => Number(date.slice(0, 4)));
-    const hasUnlistedYears = await eventYears.addYears(years);
-    if (hasUnlistedYears) return 'stale';
-    return (await cache.applyPlan(plan)) ? 'reconciled' : 'stale';
+    let outcome: Outcome = 'reconciled';
+    for (const batch of splitIntoBatches(fileIds, FILE_BATCH_SIZE)) {
+      const tasksByFileId = new Map(batch.map(id => [id, selectMirroredTasks(state, id)]));
+      const tasks = batch.flatMap(fileId => tasksByFileId.get(fileId) ?? []);
+      const years = tasks.map(({ dueDate }) => Number(dueDate.slice(0, 4)));
+      await cache.listEvents(await eventYears.addYears(years));
+      const knownFileIds = batch.filter(fileId => tasksByFileId.get(fileId) !== null);
+      const events = knownFileIds.flatMap(fileId => cache.getEvents(fileId));
+      if (!(await cache.applyPlan(planEvents(tasks, events, calendarId)))) outcome = 'stale';
+    }
+    return outcome;
   }
 
   async function updateEditedFiles(state: RootState, previous: Baseline): Promise<Outcome> {
@@ -77,7 +83,7 @@ export function createReconciler(store: AppStore, { calendar, storage }: Service
     const [calendars, cache] = await Promise.all([calendar.listCalendars(), listEvents()]);
     const state = store.getState();
     // The change that made the listing obsolete has requested another reconciliation.
-    if (selectListingKey(state) !== listingKey) return 'skipped';
+    if (selectListingKey(state) !== listingKey || !selectIsIndexSettled(state)) return 'skipped';
 
     const calendarId = calendars.find(({ id }) => id === state.settings.calendarId)?.id;
     if (calendarId === undefined) {
@@ -107,7 +113,9 @@ export function createReconciler(store: AppStore, { calendar, storage }: Service
     return 'reconciled';
   }
 
-  return function reconcileEvents(): Promise<Outcome> {
+  /** `mayHaveExternalChanges`: another app may have changed events since the last call. */
+  return function reconcileEvents(mayHaveExternalChanges: boolean): Promise<Outcome> {
+    if (mayHaveExternalChanges) baseline = null;
     const state = store.getState();
     const isEnabled = state.settings.calendarMirror;
     if (isEnabled && !selectIsIndexSettled(state)) return Promise.resolve('skipped');

@@ -7,8 +7,10 @@ import type { EventPlan } from './planEvents';
 /** The number of events in one EventKit commit. */
 const BATCH_SIZE = 250;
 
-/** The mirror's events, by file, as of one listing and the writes made through the cache since. */
+/** The mirror's events, by file, as listed and as written through the cache since. */
 export interface EventCache {
+  /** Adds the events in `dateRanges`, which must not have been listed before. */
+  listEvents(dateRanges: DateRange[]): Promise<void>;
   getFileIds(): string[];
   getEvents(fileId: string): CalendarEvent[];
   getAllEvents(): CalendarEvent[];
@@ -16,10 +18,7 @@ export interface EventCache {
   applyPlan(plan: EventPlan): Promise<boolean>;
 }
 
-export async function loadEventCache(
-  calendar: CalendarStore,
-  dateRanges: DateRange[],
-): Promise<EventCache> {
+export function createEventCache(calendar: CalendarStore): EventCache {
   const eventsByFileId = new Map<string, Set<CalendarEvent>>();
 
   function addEvent(event: CalendarEvent) {
@@ -34,11 +33,13 @@ export async function loadEventCache(
     if (link) eventsByFileId.get(link.fileId)?.delete(event);
   }
 
-  for (const dateRange of dateRanges) {
-    (await calendar.listEvents({ urlPrefix: TASK_URL_PREFIX, ...dateRange })).forEach(addEvent);
-  }
-
   return {
+    async listEvents(dateRanges) {
+      for (const dateRange of dateRanges) {
+        const events = await calendar.listEvents({ urlPrefix: TASK_URL_PREFIX, ...dateRange });
+        events.forEach(addEvent);
+      }
+    },
     getFileIds: () => [...eventsByFileId.keys()],
     getEvents: fileId => [...(eventsByFileId.get(fileId) ?? [])],
     getAllEvents: () => [...eventsByFileId.values()].flatMap(events => [...events]),

@@ -13,8 +13,8 @@ export type DateRange = Pick<CalendarEventQuery, 'startDate' | 'endDate'>;
 export interface EventYears {
   /** One range for each run of consecutive years. */
   getDateRanges(): Promise<DateRange[]>;
-  /** Resolves to whether any of `years` is new. */
-  addYears(years: number[]): Promise<boolean>;
+  /** Resolves to the ranges of those `years` that are new. */
+  addYears(years: number[]): Promise<DateRange[]>;
   clearYears(): Promise<void>;
 }
 
@@ -40,11 +40,12 @@ export function createEventYears(storage: KeyValueStorage): EventYears {
     getDateRanges: async () => createDateRanges(await loadYears()),
     async addYears(years) {
       const knownYears = await loadYears();
-      if (years.every(year => knownYears.has(year))) return false;
-      const allYears = new Set([...knownYears, ...years]);
+      const newYears = new Set(years.filter(year => !knownYears.has(year)));
+      if (newYears.size === 0) return [];
+      const allYears = new Set([...knownYears, ...newYears]);
       await storage.setItem(STORAGE_KEY, [...allYears].join(','));
       cachedYears = allYears;
-      return true;
+      return createDateRanges(newYears);
     },
     async clearYears() {
       await storage.removeItem(STORAGE_KEY);

@@ -16,10 +16,13 @@ const FAILURE_MESSAGE = 'Your calendar couldn’t be updated. Tickjot will keep 
 export function startCalendarMirror(store: AppStore, services: Services): Unsubscribe {
   const reconcileEvents = createReconciler(store, services);
   let hasReportedFailure = false;
+  let hasBeenInBackground = false;
 
   const job = createCoalescedJob(async () => {
     for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt++) {
-      const outcome = await reconcileEvents().catch(() => 'failed');
+      const reconciliation = reconcileEvents(hasBeenInBackground);
+      hasBeenInBackground = false;
+      const outcome = await reconciliation.catch(() => 'failed');
       if (outcome === 'reconciled') hasReportedFailure = false;
       if (outcome === 'reconciled' || outcome === 'skipped') return;
     }
@@ -29,7 +32,6 @@ export function startCalendarMirror(store: AppStore, services: Services): Unsubs
     job.requestAfter(RETRY_DELAY_MS);
   });
 
-  // Launch and foreground both start a scan, whose end causes a listing.
   const subscriptions = [
     observeState(store, selectListingKey, job.request),
     observeState(store, selectIsIndexSettled, job.request),
@@ -38,6 +40,10 @@ export function startCalendarMirror(store: AppStore, services: Services): Unsubs
       state => state.settings.calendarMirror && selectFileIndex(state),
       job.request,
     ),
+    // The end of the scan that the foreground starts requests the reconciliation.
+    services.lifecycle.subscribe(state => {
+      if (state === 'foreground') hasBeenInBackground = true;
+    }),
     job.stop,
   ];
   job.request();
