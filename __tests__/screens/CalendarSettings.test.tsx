@@ -1,13 +1,9 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeCalendarStore } from '../../dev/fakes/calendar';
 import { SYSTEM_SETTINGS_URL } from '../../dev/fakes/links';
 import { TAGGED } from '../support/createTestStore';
-import { flushPromises, renderAppWithVault } from '../support/renderApp';
-
-async function press(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-  await flushPromises();
-}
+import { renderAppWithVault } from '../support/renderApp';
+import { pressControl } from '../support/taskDetail';
 
 const getSwitch = () => screen.getByRole('switch', { name: 'Show in calendar' });
 
@@ -16,30 +12,30 @@ async function turnMirrorOn({ task = 'Call bank 📅 2027-01-14', ...calendarOpt
     files: { 'Home.md': `${TAGGED}- [ ] ${task}\n` },
     calendar: createFakeCalendarStore(calendarOptions),
   });
-  await press('tab', 'Settings');
-  await press('switch', 'Show in calendar');
+  await pressControl('Settings', 'tab');
+  await pressControl('Show in calendar', 'switch');
   return services;
 }
 
 test('a due date gives a task an all-day event, and completing the task removes it', async () => {
   const { calendar } = await turnMirrorOn({ task: 'Call bank' });
-  await press('tab', 'Lists');
-  await press('button', /^Home/);
-  await press('button', 'Call bank');
-  await press('button', /^Due date/);
+  await pressControl('Lists', 'tab');
+  await pressControl(/^Home/);
+  await pressControl('Call bank');
+  await pressControl(/^Due date/);
   await fireEvent.changeText(screen.getByLabelText('Picked date'), '2025-06-10');
-  await press('button', 'Confirm date');
-  await press('button', 'Save');
+  await pressControl('Confirm date');
+  await pressControl('Save');
   expect(calendar.getEvents()).toMatchObject([{ title: 'Call bank', date: '2025-06-10' }]);
 
-  await press('checkbox', 'Call bank');
+  await pressControl('Call bank', 'checkbox');
   expect(calendar.getEvents()).toEqual([]);
 });
 
 test('turning the switch off removes the events', async () => {
   const { calendar } = await turnMirrorOn();
   expect(calendar.getEvents()).toHaveLength(1);
-  await press('switch', 'Show in calendar');
+  await pressControl('Show in calendar', 'switch');
   expect(calendar.getEvents()).toEqual([]);
 });
 
@@ -47,7 +43,7 @@ test('denied permission leaves the switch off, with a notice and a way to allow 
   const { links } = await turnMirrorOn({ permission: { promptResult: 'denied' } });
   expect(getSwitch()).not.toBeChecked();
   expect(screen.getByText(/needs full access to your calendar/)).toBeOnTheScreen();
-  await press('button', /^Allow calendar access/);
+  await pressControl(/^Allow calendar access/);
   expect(links.openedUrls).toEqual([SYSTEM_SETTINGS_URL]);
 });
 
@@ -60,8 +56,8 @@ test('without a writable calendar the switch stays off and says why', async () =
 describe('the calendar picker', () => {
   test('moves the events to the chosen calendar', async () => {
     const { calendar } = await turnMirrorOn();
-    await press('button', 'Calendar, Home');
-    await press('radio', 'Work, Exchange');
+    await pressControl('Calendar, Home');
+    await pressControl('Work, Exchange', 'radio');
     expect(screen.getByRole('button', { name: 'Calendar, Work' })).toBeOnTheScreen();
     expect(calendar.getEvents()).toMatchObject([{ calendarId: 'work' }]);
   });
@@ -69,8 +65,8 @@ describe('the calendar picker', () => {
   test('can retry a failed load', async () => {
     const { calendar } = await turnMirrorOn();
     jest.spyOn(calendar, 'listCalendars').mockRejectedValueOnce(new Error());
-    await press('button', 'Calendar, Home');
-    await press('button', 'Try again');
+    await pressControl('Calendar, Home');
+    await pressControl('Try again');
     expect(screen.getByRole('radio', { name: 'Home, iCloud' })).toBeChecked();
   });
 
@@ -79,7 +75,7 @@ describe('the calendar picker', () => {
     ['No calendar to add to', calendar => calendar.setCalendars([])],
   ])('shows "%s" after a change in another app', async (title, changeElsewhere) => {
     const { calendar, lifecycle } = await turnMirrorOn();
-    await press('button', 'Calendar, Home');
+    await pressControl('Calendar, Home');
     changeElsewhere(calendar);
     await act(() => lifecycle.emit('foreground'));
     expect(await screen.findByText(title)).toBeOnTheScreen();

@@ -1,17 +1,13 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SYSTEM_SETTINGS_URL } from '../../dev/fakes/links';
 import { createFakeReminderStore, sampleReminders } from '../../dev/fakes/reminders';
 import { TAGGED } from '../support/createTestStore';
 import { flushPromises, renderAppWithVault } from '../support/renderApp';
+import { pressControl } from '../support/taskDetail';
 
 const LIBRARY_LINE = '- [ ] Renew the library books 📅 2027-01-14\n';
 const METER_LINE = '- [ ] Send the meter reading 📅 2027-02-01\n';
 const WITH_BOTH = TAGGED + LIBRARY_LINE + METER_LINE;
-
-async function press(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-  await flushPromises();
-}
 
 const createTwoReminders = () =>
   createFakeReminderStore({ reminders: sampleReminders.slice(0, 2) });
@@ -19,29 +15,29 @@ const createTwoReminders = () =>
 async function openImport({ inbox = TAGGED, reminders = createTwoReminders() } = {}) {
   const files = { 'Inbox.md': inbox, 'Errands.md': TAGGED };
   const services = await renderAppWithVault({ files, reminders });
-  await press('tab', 'Settings');
-  await press('button', 'Import reminders');
+  await pressControl('Settings', 'tab');
+  await pressControl('Import reminders');
   return { ...services, getInbox: () => services.fileSystem.getContent('Inbox.md') };
 }
 
 test('importing two reminders adds two task lines with their due dates to the target file', async () => {
   const files = { 'Errands.md': TAGGED };
   const { fileSystem } = await renderAppWithVault({ files, reminders: createTwoReminders() });
-  await press('tab', 'Settings');
-  await press('button', /^Reminders target/);
-  await press('radio', /^Errands/);
-  await press('button', 'Import reminders');
-  await press('button', 'Import 2 reminders');
+  await pressControl('Settings', 'tab');
+  await pressControl(/^Reminders target/);
+  await pressControl(/^Errands/, 'radio');
+  await pressControl('Import reminders');
+  await pressControl('Import 2 reminders');
   expect(fileSystem.getContent('Errands.md')).toBe(WITH_BOTH);
   expect(screen.getByText('2 reminders added to Errands')).toBeOnTheScreen();
 });
 
 test('the target can be changed without losing the selection', async () => {
   const { fileSystem } = await openImport();
-  await press('checkbox', /^Renew the library books/);
-  await press('button', 'Change file');
-  await press('radio', /^Errands/);
-  await press('button', 'Import 1 reminder');
+  await pressControl(/^Renew the library books/, 'checkbox');
+  await pressControl('Change file');
+  await pressControl(/^Errands/, 'radio');
+  await pressControl('Import 1 reminder');
   expect(fileSystem.getContent('Errands.md')).toBe(TAGGED + METER_LINE);
 });
 
@@ -60,9 +56,9 @@ test('a double tap imports once', async () => {
 test('a failed write keeps the selection for another attempt', async () => {
   const { fileSystem, getInbox } = await openImport();
   fileSystem.failNext('replaceFile', 'diskFull');
-  await press('button', 'Import 2 reminders');
+  await pressControl('Import 2 reminders');
   expect(screen.getByText(/out of space/)).toBeOnTheScreen();
-  await press('button', 'Import 2 reminders');
+  await pressControl('Import 2 reminders');
   expect(getInbox()).toBe(WITH_BOTH);
 });
 
@@ -80,36 +76,36 @@ describe('selection', () => {
 
   test('a hidden list is not imported', async () => {
     const { getInbox } = await openImport({ reminders: createFakeReminderStore() });
-    await press('checkbox', 'Personal list');
-    await press('checkbox', 'Work list');
-    await press('button', 'Import 1 reminder');
+    await pressControl('Personal list', 'checkbox');
+    await pressControl('Work list', 'checkbox');
+    await pressControl('Import 1 reminder');
     expect(getInbox()).toBe(`${TAGGED}- [ ] Lemons\n`);
   });
 
   test('Select none disables the import', async () => {
     await openImport();
-    await press('button', 'Select none');
+    await pressControl('Select none');
     expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
   });
 
   test('Select all leaves imported reminders out', async () => {
     await openImport({ inbox: TAGGED + LIBRARY_LINE });
-    await press('button', 'Select none');
-    await press('button', 'Select all');
+    await pressControl('Select none');
+    await pressControl('Select all');
     expect(screen.getByRole('button', { name: 'Import 1 reminder' })).toBeEnabled();
   });
 });
 
 describe('marking as done', () => {
   async function importAndComplete() {
-    await press('switch', 'Mark as done in Reminders');
-    await press('button', 'Import 2 reminders');
+    await pressControl('Mark as done in Reminders', 'switch');
+    await pressControl('Import 2 reminders');
   }
 
   test('is off at first, so Undo restores everything', async () => {
     const { getInbox, reminders } = await openImport();
-    await press('button', 'Import 2 reminders');
-    await press('button', 'Undo');
+    await pressControl('Import 2 reminders');
+    await pressControl('Undo');
     expect([getInbox(), reminders.getCompletedIds()]).toEqual([TAGGED, []]);
   });
 
@@ -126,7 +122,7 @@ describe('marking as done', () => {
     jest.spyOn(reminders, 'completeReminders').mockRejectedValueOnce(new Error());
     await importAndComplete();
     expect(screen.getByText('2 reminders still open in Reminders')).toBeOnTheScreen();
-    await press('button', 'Mark as done');
+    await pressControl('Mark as done');
     expect([getInbox(), reminders.getCompletedIds()]).toEqual([WITH_BOTH, ['library', 'meter']]);
   });
 });
@@ -135,7 +131,7 @@ describe('states', () => {
   test('denied permission offers the system settings', async () => {
     const reminders = createFakeReminderStore({ permission: { promptResult: 'denied' } });
     const { links } = await openImport({ reminders });
-    await press('button', 'Open iPhone Settings');
+    await pressControl('Open iPhone Settings');
     expect(links.openedUrls).toEqual([SYSTEM_SETTINGS_URL]);
   });
 
@@ -150,7 +146,7 @@ describe('states', () => {
     const reminders = createTwoReminders();
     jest.spyOn(reminders, 'listIncompleteReminders').mockRejectedValueOnce(new Error());
     await openImport({ reminders });
-    await press('button', 'Try again');
+    await pressControl('Try again');
     expect(screen.getByRole('button', { name: 'Import 2 reminders' })).toBeOnTheScreen();
   });
 

@@ -1,13 +1,10 @@
 import { writeCapturedTasks } from '../capture/writeCapturedTasks';
 import type { AppThunk } from '../store';
 import { toastShown } from '../store/toastSlice';
+import { formatCount } from '../utils/formatCount';
 import { reportFailure } from '../vault/reportResult';
 import { selectFileTitle } from '../vault/selectors';
 import type { ReminderItem } from './reminderSections';
-
-export function formatReminderCount(count: number): string {
-  return count === 1 ? '1 reminder' : `${count.toLocaleString('en')} reminders`;
-}
 
 /** Resolves to whether the reminders were marked complete. */
 export function completeReminders(reminderIds: string[]): AppThunk<Promise<boolean>> {
@@ -37,7 +34,7 @@ export function importReminders(
     const { changes } = result;
     const openFileId = changes[0]?.fileId ?? '';
     const fileTitle = selectFileTitle(getState(), openFileId);
-    const message = `${formatReminderCount(items.length)} added to ${fileTitle}`;
+    const message = `${formatCount(items.length, 'reminder')} added to ${fileTitle}`;
     if (!shouldComplete) {
       dispatch(toastShown({ message, openFileId, undo: { changes } }));
       return 'imported';

@@ -1,10 +1,9 @@
 import { ScrollView } from 'react-native';
 import { useCalendars } from '../calendar/useCalendars';
-import { Button } from '../components/Button';
 import { CalendarDot } from '../components/calendar/CalendarDot';
 import { Card } from '../components/Card';
 import { EmptyState } from '../components/EmptyState';
-import { OpenSettingsButton } from '../components/OpenSettingsButton';
+import { PermittedDataStatus } from '../components/PermittedDataStatus';
 import { ChoiceRow } from '../components/Row';
 import { SectionFootnote } from '../components/SectionLabel';
 import { SheetHeader } from '../components/SheetHeader';
@@ -28,20 +27,14 @@ export function CalendarPickerScreen({ navigation }: ScreenProps<'CalendarPicker
     <>
       <SheetHeader title="Calendar" subtitle="Where your dated tasks appear" />
       <ScrollView contentContainerStyle={contentStyle}>
-        {state.status === 'loading' && <EmptyState title="Getting your calendars…" />}
-        {state.status === 'denied' && (
-          <EmptyState
-            icon="lock"
-            title="Calendar access is off"
-            message="Give Tickjot Full Access to Calendars."
-          >
-            <OpenSettingsButton />
-          </EmptyState>
-        )}
-        {state.status === 'failed' && (
-          <EmptyState icon="warning" tone="amber" title="Your calendars didn’t load">
-            <Button label="Try again" hint="Loads your calendars again" onPress={reload} />
-          </EmptyState>
+        {state.status !== 'ready' && (
+          <PermittedDataStatus
+            status={state.status}
+            subject="calendars"
+            deniedTitle="Calendar access is off"
+            deniedMessage="Give Tickjot Full Access to Calendars."
+            onRetry={reload}
+          />
         )}
         {state.status === 'ready' && state.data.length === 0 && (
           <EmptyState

@@ -1,7 +1,7 @@
 import { ScrollView } from 'react-native';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
-import { OpenSettingsButton } from '../components/OpenSettingsButton';
+import { PermittedDataStatus } from '../components/PermittedDataStatus';
 import { ReminderPicker } from '../components/reminders/ReminderPicker';
 import { ScreenTitle } from '../components/ScreenTitle';
 import { usePermittedData } from '../hooks/usePermittedData';
@@ -19,25 +19,14 @@ export function RemindersImportScreen() {
   return (
     <ScrollView contentContainerStyle={contentStyle}>
       <ScreenTitle title="Reminders" />
-      {state.status === 'loading' && <EmptyState title="Getting your reminders…" />}
-      {state.status === 'denied' && (
-        <EmptyState
-          icon="lock"
-          title="Reminders access is off"
-          message="Allow Tickjot to see your reminders, then pick the ones to bring in."
-        >
-          <OpenSettingsButton />
-        </EmptyState>
-      )}
-      {state.status === 'failed' && (
-        <EmptyState
-          icon="warning"
-          tone="amber"
-          title="Reminders didn’t load"
-          message="Nothing has been changed."
-        >
-          <Button label="Try again" hint="Loads your reminders again" onPress={reload} />
-        </EmptyState>
+      {state.status !== 'ready' && (
+        <PermittedDataStatus
+          status={state.status}
+          subject="reminders"
+          deniedTitle="Reminders access is off"
+          deniedMessage="Allow Tickjot to see your reminders, then pick the ones to bring in."
+          onRetry={reload}
+        />
       )}
       {state.status === 'ready' && (
         <EmptyState

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { useHeaderTitle } from '../../hooks/useHeaderTitle';
 import { useScrollContentStyle } from '../../hooks/useScreenInsets';
-import { formatReminderCount } from '../../reminders/importReminders';
 import type { ReminderSection } from '../../reminders/reminderSections';
 import { useReminderImport } from '../../reminders/useReminderImport';
 import { useReminderSelection } from '../../reminders/useReminderSelection';
 import { spacing, useIsLargeText } from '../../theme';
+import { formatCount } from '../../utils/formatCount';
 import { Button } from '../Button';
 import { Card, CardItem } from '../Card';
 import { EmptyState } from '../EmptyState';
@@ -34,7 +34,7 @@ export function ReminderPicker({ sections }: { sections: ReminderSection[] }) {
   const { selectedItems } = selection;
   const hasSelection = selectedItems.length > 0;
   const importLabel = hasSelection
-    ? `Import ${formatReminderCount(selectedItems.length)}`
+    ? `Import ${formatCount(selectedItems.length, 'reminder')}`
     : 'Import';
   const completionSwitch = (
     <Card style={!isSwitchPinned && styles.inlineCard}>
@@ -85,7 +85,7 @@ export function ReminderPicker({ sections }: { sections: ReminderSection[] }) {
         {uncompletedCount > 0 ? (
           <Notice
             icon="bell"
-            title={`${formatReminderCount(uncompletedCount)} still open in Reminders`}
+            title={`${formatCount(uncompletedCount, 'reminder')} still open in Reminders`}
             action={{
               label: 'Mark as done',
               hint: 'Tries again to complete the imported reminders',
