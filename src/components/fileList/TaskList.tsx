@@ -100,7 +100,7 @@ export function TaskList({ file, highlightTaskId }: TaskListProps) {
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         contentContainerStyle={contentStyle}
         refreshControl={
           <RefreshControl

@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -8,7 +9,7 @@ import { createStylesHook, spacing, useTheme } from '../../theme';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { rowSwiped, swipeDismissed } from './taskRowsSlice';
+import { rowClosed, rowSwiped, swipeDismissed } from './taskRowsSlice';
 import type { SwipeAction } from './useTaskActions';
 
 const ACTION_WIDTH = 70;
@@ -31,10 +32,16 @@ export function SwipeableRow({ taskId, actions, children }: SwipeableRowProps) {
   useEffect(() => {
     if (areActionsVisible && !isSwipedRow) swipeableRef.current?.close();
   }, [areActionsVisible, isSwipedRow]);
+  // A row that leaves the screen while it is open must not stay the swiped one.
+  useFocusEffect(useCallback(() => () => void dispatch(rowClosed(taskId)), [dispatch, taskId]));
 
   const showActions = () => {
     dispatch(rowSwiped(taskId));
     setAreActionsVisible(true);
+  };
+  const hideActions = () => {
+    dispatch(rowClosed(taskId));
+    setAreActionsVisible(false);
   };
   const runAction = (action: SwipeAction) => {
     dispatch(swipeDismissed());
@@ -48,7 +55,8 @@ export function SwipeableRow({ taskId, actions, children }: SwipeableRowProps) {
       rightThreshold={OPEN_THRESHOLD}
       dragOffsetFromLeft={areActionsVisible ? undefined : UNREACHABLE_DRAG_OFFSET}
       onSwipeableOpenStartDrag={showActions}
-      onSwipeableClose={() => setAreActionsVisible(false)}
+      onSwipeableWillOpen={showActions}
+      onSwipeableClose={hideActions}
       childrenContainerStyle={styles.content}
       renderRightActions={() => (
         <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>

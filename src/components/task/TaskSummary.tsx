@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { getPlainText, parseInline } from '../../markdown';
+import { useAppStore } from '../../store/hooks';
 import { sizes, spacing, typography } from '../../theme';
 import type { Task } from '../../vault/types';
 import { AppPressable } from '../AppPressable';
@@ -12,6 +13,7 @@ import { FlagChip } from '../FlagChip';
 import { FLAG_APPEARANCES } from '../flags';
 import { InlineMarkdown } from '../notes/InlineMarkdown';
 import { useOpenLink } from '../notes/useOpenLink';
+import { swipeDismissed } from './taskRowsSlice';
 import type { RowAction } from './useTaskActions';
 
 /** Keeps a row from flashing when a scroll starts on it. */
@@ -42,6 +44,7 @@ export function TaskSummary({
   onLongPress,
 }: TaskSummaryProps) {
   const navigation = useNavigation();
+  const store = useAppStore();
   const currentDate = useCurrentDate();
   const openLink = useOpenLink();
   const { id, fileId, text, done, flag, dueDate } = task;
@@ -58,6 +61,13 @@ export function TaskSummary({
   );
   const allActions = [...actions, ...linkActions];
 
+  function openTask() {
+    const { swipedTaskId } = store.getState().taskRows;
+    if (swipedTaskId === null) navigation.navigate('TaskDetail', { taskId: id, fileId });
+    // As in iOS's lists, a tap on another row only closes the swiped one.
+    else if (swipedTaskId !== id) store.dispatch(swipeDismissed());
+  }
+
   return (
     <AppPressable
       aria-label={[getPlainText(text), ...details].join(', ')}
@@ -69,7 +79,7 @@ export function TaskSummary({
       feedback="highlight"
       unstable_pressDelay={PRESS_DELAY_MS}
       delayLongPress={LONG_PRESS_DELAY_MS}
-      onPress={() => navigation.navigate('TaskDetail', { taskId: id, fileId })}
+      onPress={openTask}
       onLongPress={onLongPress}
       style={[
         styles.summary,

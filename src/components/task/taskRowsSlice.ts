@@ -42,13 +42,16 @@ export const taskRowsSlice = createSlice({
       state.swipedTaskId = taskId;
       state.lastUsedTaskId = taskId;
     },
+    rowClosed(state, { payload: taskId }: PayloadAction<string>) {
+      if (state.swipedTaskId === taskId) state.swipedTaskId = null;
+    },
     swipeDismissed(state) {
       state.swipedTaskId = null;
     },
   },
 });
 
-export const { rowSwiped, rowToggled, swipeDismissed, tickEnded, tickUpdated } =
+export const { rowClosed, rowSwiped, rowToggled, swipeDismissed, tickEnded, tickUpdated } =
   taskRowsSlice.actions;
 
 export function selectRecentTicks({ taskRows }: { taskRows: TaskRowsState }): RecentTicks {

@@ -1,0 +1,106 @@
+import { createTaskUrl } from '../src/navigation/taskLinks';
+import { createReadyFile } from '../src/vault/vaultFile';
+import { dragTo, expect, launchApp, openVault, test } from './support';
+import { getAddField, getCircle, getTaskRow, openList } from './support/fileList';
+
+const FRONTMATTER = '---\ntags: [todo]\n---\n';
+
+function createLines(taskCount, formatSuffix = () => '') {
+  return Array.from(
+    { length: taskCount },
+    (_, index) => `- [ ] Task ${index}${formatSuffix(index)}\n`,
+  );
+}
+
+async function expectRowAboveToast(page, row) {
+  const getGap = async () => {
+    const rowBox = await row.boundingBox();
+    const toastBox = await page.getByTestId('toast').boundingBox();
+    return toastBox.y - (rowBox.y + rowBox.height);
+  };
+  await expect.poll(getGap).toBeGreaterThanOrEqual(0);
+}
+
+test.describe('22 tasks on a tall screen', () => {
+  const lines = createLines(22);
+  test.use({
+    files: { 'Long.md': FRONTMATTER + lines.join('') },
+    viewport: { width: 390, height: 1700 },
+  });
+
+  test('twenty rapid ticks and a drag all land', async ({ page, vault }) => {
+    await openVault(page);
+    await openList(page, 'Long');
+    const boxes = [];
+    for (let index = 0; index < 20; index++) {
+      boxes.push(await getCircle(page, `Task ${index}`).boundingBox());
+    }
+    // Holds every write back, so that all 21 edits are queued at once.
+    let resumeRequests;
+    const pause = new Promise(resolve => (resumeRequests = resolve));
+    await page.route('**/*', route => pause.then(() => route.continue()));
+
+    for (const { x, y } of boxes) await page.touchscreen.tap(x + 26, y + 26);
+    await dragTo(getTaskRow(page, 'Task 21'), getTaskRow(page, 'Task 20'), -8);
+    await expect(page.getByRole('checkbox').last()).toHaveAccessibleName('Task 20');
+    resumeRequests();
+
+    const tickedLines = lines.slice(0, 20).map(line => line.replace('[ ]', '[x]'));
+    const expectedContent = FRONTMATTER + [...tickedLines, lines[21], lines[20]].join('');
+    await expect.poll(() => vault.readFile('Long.md'), { timeout: 30_000 }).toBe(expectedContent);
+    await expect(page.getByTestId('toast')).toContainText('Order changed');
+  });
+});
+
+test.describe('5,000 tasks', () => {
+  const formatSuffix = index => ['', ' #important', '\n  A note\n\n  of two paragraphs'][index % 3];
+  const content = FRONTMATTER + createLines(5000, formatSuffix).join('');
+  test.use({ files: { 'Long.md': content } });
+
+  test('only the rows near the viewport are mounted', async ({ page }) => {
+    await openVault(page);
+    await openList(page, 'Long');
+    await page.getByTestId('file-list').evaluate(list => (list.scrollTop = 200_000));
+    await expect(page.getByRole('checkbox', { name: /Task 2\d{3}$/ }).first()).toBeAttached();
+    expect(await page.getByRole('checkbox').count()).toBeLessThan(100);
+  });
+
+  test('the title moves into the header on scroll', async ({ page }) => {
+    await openVault(page);
+    await openList(page, 'Long');
+    await expect(page.getByRole('heading', { name: 'Long' })).toHaveCount(1);
+    await page.getByTestId('file-list').evaluate(list => (list.scrollTop = 200));
+    await expect(page.getByRole('heading', { name: 'Long' })).toHaveCount(2);
+  });
+
+  test('the header’s button reaches the "+" row, which stays clear of the toast', async ({
+    page,
+    vault,
+  }) => {
+    await openVault(page);
+    await openList(page, 'Long');
+    await page.getByRole('button', { name: 'New task' }).tap();
+    await getAddField(page).pressSequentially('Last\n');
+    await expect.poll(() => vault.readFile('Long.md').slice(content.length)).toBe('- [ ] Last\n');
+    await expect(getCircle(page, 'Last')).toBeInViewport();
+    await expectRowAboveToast(page, getAddField(page));
+  });
+
+  test('a link on a cold start scrolls to a distant task and highlights it', async ({ page }) => {
+    await openVault(page);
+    const { tasks } = createReadyFile({ path: 'Long.md', stat: null, content }, 'todo', undefined);
+    await launchApp(page, { link: createTaskUrl(tasks[4000]) });
+    await expect(page.getByTestId('task-highlight').locator('..')).toHaveText(/^Task 4000/);
+    await expect(page.getByTestId('task-highlight')).toBeHidden();
+    await expect(getTaskRow(page, 'Task 4000')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a ticked row near the bottom edge scrolls clear of the toast', async ({ page }) => {
+    await openVault(page);
+    await openList(page, 'Long');
+    const circle = getCircle(page, 'Task 9');
+    await circle.evaluate(element => element.scrollIntoView({ block: 'end' }));
+    await circle.tap();
+    await expectRowAboveToast(page, circle);
+  });
+});
