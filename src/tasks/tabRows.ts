@@ -1,4 +1,4 @@
-import { foldText } from '../utils/foldText';
+import { findMatchingEntries, getAllEntries } from './search';
 import type { TasksTabSource } from './selectors';
 import { TASK_GROUPS, type TaskEntry, type TaskGroup } from './taskEntry';
 import { getFirstEntries } from './taskOrder';
@@ -18,15 +18,6 @@ export interface TabRowOptions {
   maxTaskCount: number;
 }
 
-export function getSearchWords(query: string): string[] {
-  return foldText(query).split(/\s+/).filter(Boolean);
-}
-
-function containsAllWords({ searchText }: TaskEntry, words: string[]): boolean {
-  for (const word of words) if (!searchText.includes(word)) return false;
-  return true;
-}
-
 function getGroupEntries(
   { order, tickedEntries }: TasksTabSource,
   group: TaskGroup,
@@ -34,13 +25,16 @@ function getGroupEntries(
   maxCount: number,
 ): TaskEntry[] {
   if (order === null) return [];
+  const candidateCount = maxCount + tickedEntries.length;
+  const openEntries =
+    words.length === 0
+      ? getFirstEntries(order, group, candidateCount)
+      : findMatchingEntries(getAllEntries(order, group), words, candidateCount);
   // A repeating task's next occurrence has the ticked row's id, and appears once that row has left.
   const tickedIds = new Set(tickedEntries.map(({ task }) => task.id));
-  const isIncluded = (entry: TaskEntry) =>
-    containsAllWords(entry, words) && !tickedIds.has(entry.task.id);
   return [
-    ...tickedEntries.filter(entry => entry.group === group && containsAllWords(entry, words)),
-    ...getFirstEntries(order, group, maxCount, isIncluded),
+    ...findMatchingEntries(tickedEntries, words).filter(entry => entry.group === group),
+    ...openEntries.filter(({ task }) => !tickedIds.has(task.id)),
   ].sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
 }
 

@@ -37,8 +37,7 @@ function getTaskGroup({ dueDate, flag }: Task, currentDate: string): TaskGroup {
  * attention flag, due date, file title and line.
  */
 export function createEntryFactory(file: VaultFile, currentDate: string) {
-  const foldedTitle = foldText(file.title);
-  const fileKey = `${foldedTitle}\0${file.id}\0`;
+  const fileKey = `${foldText(file.title)}\0${file.id}\0`;
   return (task: Task): TaskEntry => {
     const flagIndex = ATTENTION_FLAGS.indexOf(task.flag);
     const keyParts = [
@@ -52,7 +51,7 @@ export function createEntryFactory(file: VaultFile, currentDate: string) {
       fileTitle: file.title,
       group: getTaskGroup(task, currentDate),
       sortKey: keyParts.join(''),
-      searchText: `${foldText(`${task.text}\n${task.note}`)}\n${foldedTitle}`,
+      searchText: foldText(`${task.text}\n${task.note}\n${file.title}`),
     };
   };
 }

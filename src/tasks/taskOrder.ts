@@ -85,17 +85,8 @@ export function getOpenCount({ groups }: TaskOrder): number {
   return TASK_GROUPS.reduce((count, group) => count + groups[group].size, 0);
 }
 
-/** The first `maxCount` entries of `group` for which `isIncluded` is true. */
-export function getFirstEntries(
-  { groups }: TaskOrder,
-  group: TaskGroup,
-  maxCount: number,
-  isIncluded: (entry: TaskEntry) => boolean = () => true,
-): TaskEntry[] {
-  const entries: TaskEntry[] = [];
-  groups[group].forEachPair((_sortKey, entry) => {
-    if (entries.length >= maxCount) return { break: 0 };
-    if (isIncluded(entry)) entries.push(entry);
-  });
-  return entries;
+export function getFirstEntries(order: TaskOrder, group: TaskGroup, maxCount: number): TaskEntry[] {
+  // `toArray` returns one pair more than its limit.
+  const pairs = order.groups[group].toArray(maxCount).slice(0, maxCount);
+  return pairs.map(([, entry]) => entry);
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { useAppSelector } from '../store/hooks';
+import { getSearchWords } from './search';
 import { selectTasksTabSource, type TasksTabSource } from './selectors';
-import { getSearchWords, getTabRows, PAGE_TASK_COUNT } from './tabRows';
+import { getTabRows, PAGE_TASK_COUNT } from './tabRows';
 import { getOpenCount } from './taskOrder';
 
 function hasOnlyAnytimeTasks({ order, tickedEntries }: TasksTabSource): boolean {
