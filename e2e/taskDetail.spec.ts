@@ -59,7 +59,7 @@ test.describe('Task detail', () => {
   test('reopens an edit after access was lost', async ({ page }) => {
     await openTilesTask(page);
     await getField(page, 'Note').fill('Green');
-    await page.evaluate(() => window.previewServices?.lifecycle.emit('background'));
+    await page.evaluate(() => window.previewServices.lifecycle.emit('background'));
     await launchApp(page, { scenario: 'access-lost' });
     await getButton(page, 'Choose folder').click();
     await expect(getField(page, 'Note')).toHaveValue('Green');

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { FRONTMATTER, runRowAction } from '../support/fileList';
 import { goBack } from '../support/goBack';
 import {
-  FRONTMATTER,
   openBankTask,
   openHomeList,
   pressControl,
@@ -40,11 +40,25 @@ test('moves the block and leads back to the source list', async () => {
   expect(queryDetailForm()).toBeNull();
 });
 
+test('follows the placement setting', async () => {
+  const { fileSystem } = await openHomeList(HOME_BODY, OTHER_FILES);
+  await goBack();
+  await pressControl('Settings', 'tab');
+  await pressControl('Top', 'radio');
+  await pressControl('Lists', 'tab');
+  await pressControl(/^Home,/);
+  await pressControl('Pay rent');
+  await pressControl('Move to file…');
+  expect(screen.getByText('“Pay rent” goes to the top.')).toBeOnTheScreen();
+  await chooseFile('Work');
+  expect(fileSystem.getContent('Work.md')).toBe(
+    `${FRONTMATTER}- [ ] Pay rent\n- [ ] Send report\n`,
+  );
+});
+
 test('opened from a row, leads back to that list', async () => {
   await openHomeList(HOME_BODY, OTHER_FILES);
-  await fireEvent(screen.getByRole('button', { name: 'Call bank' }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'move' },
-  });
+  await runRowAction('Call bank', 'move');
   await chooseFile('Work');
   expect(screen.getByRole('button', { name: 'Pay rent' })).toBeOnTheScreen();
 });

@@ -1,11 +1,9 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FRONTMATTER, pressAndFlush } from './fileList';
 import { flushPromises, renderAppWithVault } from './renderApp';
 
-export const FRONTMATTER = '---\ntags: [todo]\n---\n';
-
 export async function pressControl(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-  await flushPromises();
+  await pressAndFlush(await screen.findByRole(role, { name }));
 }
 
 /** Replaces the whole value of a field. */

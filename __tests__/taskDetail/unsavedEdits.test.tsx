@@ -180,6 +180,13 @@ describe('without an edit', () => {
     expect(getField('Note')).toHaveDisplayValue('Theirs');
   });
 
+  test('a task whose file went back to the cloud waits for it', async () => {
+    const services = await openBankTask();
+    services.fileSystem.setDownloadStatus('Home.md', 'notDownloaded');
+    await rescanVault(services);
+    expect(screen.getByText('Waiting for the file')).toBeOnTheScreen();
+  });
+
   test('a task that is gone says so', async () => {
     const services = await openBankTask();
     writeHomeBody(services, '- [ ] Pay rent\n');

@@ -76,6 +76,7 @@ test('move sheet', async ({ page }) => {
 test('move that rolls back', async ({ page }) => {
   await openTilesTask(page, { scenario: 'read-only-list' });
   await moveOpenTask(page, 'Inbox');
+  await expect(page.getByTestId('toast')).toBeVisible();
   await captureScreen(page, 'move-failed');
 });
 

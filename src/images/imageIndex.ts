@@ -32,15 +32,20 @@ function getDistance(firstPath: string, secondPath: string): number {
 /** Entries whose path ends in `suffix`, in any letter case, nearest to `notePath` first. */
 function findBySuffix(index: ImageIndex, suffix: string, notePath: string): FileEntry[] {
   const foldedSuffix = foldPath(suffix);
-  const countCaseMismatch = (entry: FileEntry) => (getFileId(entry.path).endsWith(suffix) ? 0 : 1);
   return (index.get(getFileName(foldedSuffix)) ?? [])
     .filter(entry => `/${foldPath(entry.path)}`.endsWith(`/${foldedSuffix}`))
+    .map(entry => ({
+      entry,
+      distance: getDistance(notePath, entry.path),
+      caseRank: getFileId(entry.path).endsWith(suffix) ? 0 : 1,
+    }))
     .sort(
       (a, b) =>
-        getDistance(notePath, a.path) - getDistance(notePath, b.path) ||
-        countCaseMismatch(a) - countCaseMismatch(b) ||
-        (a.path < b.path ? -1 : 1),
-    );
+        a.distance - b.distance ||
+        a.caseRank - b.caseRank ||
+        (a.entry.path < b.entry.path ? -1 : 1),
+    )
+    .map(({ entry }) => entry);
 }
 
 /** An entry of `Task.images` without the brackets of a wiki embed. */

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { DownloadStatus } from '../services/fileSystem';
 import type { RootState } from '../store';
 import { getFileName } from '../vault/paths';
-import { createImageIndex, findImageEntry, getImageTarget } from './imageIndex';
+import { createImageIndex, findImageEntry, getImageTarget, type ImageIndex } from './imageIndex';
 
 export interface NoteImage {
   fileName: string;
@@ -13,14 +13,17 @@ export interface NoteImage {
   modifiedAt: number | null;
 }
 
-const selectImageIndex = createSelector(
+export const selectImageIndex = createSelector(
   (state: RootState) => state.scan.images,
   images => images && createImageIndex(images),
 );
 
-export function selectNoteImage(state: RootState, notePath: string, reference: string): NoteImage {
+export function getNoteImage(
+  index: ImageIndex | null,
+  reference: string,
+  notePath: string,
+): NoteImage {
   const fileName = getFileName(getImageTarget(reference));
-  const index = selectImageIndex(state);
   const entry = index && findImageEntry(index, reference, notePath);
   if (!entry) {
     return { fileName, status: index ? 'missing' : 'unlisted', path: null, modifiedAt: null };

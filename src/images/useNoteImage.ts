@@ -1,10 +1,10 @@
 import type { ImageProps } from 'expo-image';
 import { useEffect, useState } from 'react';
-import { shallowEqual } from 'react-redux';
 import { useServices } from '../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { downloadFile, restoreVault } from '../vault/access';
-import { selectNoteImage, type NoteImage } from './noteImage';
+import { restoreVault } from '../vault/access';
+import { downloadImage } from './downloadImage';
+import { getNoteImage, selectImageIndex, type NoteImage } from './noteImage';
 
 export type UnavailableImageStatus =
   'loading' | 'downloading' | 'downloadFailed' | 'missing' | 'unreadable';
@@ -26,19 +26,17 @@ const UNAVAILABLE_STATUSES: Record<NoteImage['status'], UnavailableImageStatus> 
 export function useNoteImage(notePath: string, reference: string): ImageState {
   const dispatch = useAppDispatch();
   const { fileSystem } = useServices();
-  const { fileName, status, path, modifiedAt } = useAppSelector(
-    state => selectNoteImage(state, notePath, reference),
-    shallowEqual,
-  );
+  const index = useAppSelector(selectImageIndex);
+  const { fileName, status, path, modifiedAt } = getNoteImage(index, reference, notePath);
   const [unreadableCacheKey, setUnreadableCacheKey] = useState<string | null>(null);
 
   useEffect(() => {
-    if (path !== null && status === 'notDownloaded') void dispatch(downloadFile(path));
+    if (path !== null && status === 'notDownloaded') void dispatch(downloadImage(path));
   }, [dispatch, path, status]);
 
   function retry() {
     const isDownloadFailed = path !== null && status === 'downloadFailed';
-    void dispatch(isDownloadFailed ? downloadFile(path) : restoreVault());
+    void dispatch(isDownloadFailed ? downloadImage(path) : restoreVault());
   }
 
   if (path !== null && status === 'downloaded') {

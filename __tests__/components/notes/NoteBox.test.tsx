@@ -80,6 +80,15 @@ describe('thumbnails', () => {
     expect(screen.getByRole('button', { name: 'Picture a.png, Downloading…' })).toBeOnTheScreen();
   });
 
+  test('cloud pictures are requested together', async () => {
+    const services = await openListWithNote('![](a.png) ![](b.png)', { 'a.png': '', 'b.png': '' });
+    const requestDownloads = jest.spyOn(services.fileSystem, 'requestDownloads');
+    services.fileSystem.setDownloadStatus('a.png', 'notDownloaded');
+    services.fileSystem.setDownloadStatus('b.png', 'notDownloaded');
+    await rescanVault(services);
+    expect(requestDownloads.mock.calls).toEqual([[['a.png', 'b.png']]]);
+  });
+
   test('the last of eight tiles leads to the remaining pictures', async () => {
     await openListWithNote(Array.from({ length: 30 }, (_, index) => `![](${index}.png)`).join(' '));
     await pressControl('23 more pictures');

@@ -5,7 +5,7 @@ import { resolveDate } from '../../dictation/resolveDate';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useServices } from '../../services/ServicesContext';
 import { formatLongDate } from '../../taskDetail/formatLongDate';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { formatCalendarDate } from '../../utils/dates';
 import { AppPressable } from '../AppPressable';
 import { Card } from '../Card';
@@ -85,10 +85,9 @@ const styles = StyleSheet.create({
   shortcuts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.xs + spacing.xxs,
+    columnGap: spacing.sm,
     marginTop: -spacing.xs,
-    paddingStart: sizes.rowTextInset,
-    paddingEnd: spacing.xs,
+    paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },
 });
