@@ -69,3 +69,8 @@ div:has(> input[role='switch']) {
     translate: 20px;
   }
 }
+
+/* A multiline field grows with its text, as on iOS. */
+textarea {
+  field-sizing: content;
+}
