@@ -1,5 +1,12 @@
 import { dragTo, expect, openVault, swipeBy, test } from './support';
-import { getAddField, getCircle, getTaskRow, openList, pressSwipeAction } from './support/fileList';
+import {
+  changeSetting,
+  getAddField,
+  getCircle,
+  getTaskRow,
+  openList,
+  pressSwipeAction,
+} from './support/fileList';
 
 const FRONTMATTER = '---\ntags: [todo]\n---\n';
 const ERRANDS = `${FRONTMATTER}- [ ] Call bank\n  Ask about the fee\n- [ ] Buy milk\n`;
@@ -7,12 +14,6 @@ const BOARD = `${FRONTMATTER}## Now\n- [ ] A\n  - [ ] A1\n- [x] Done\n- [ ] B\n#
 const WINDOWS = '\uFEFF---\r\ntags: [todo]\r\n---\r\n* [ ] A  \r\n\tnote\r\n\t- [x] A1\r\n- [ ] B';
 
 test.use({ files: { 'Errands.md': ERRANDS, 'Board.md': BOARD, 'Windows.md': WINDOWS } });
-
-async function changeSetting(page, role, name) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole(role, { name }).click();
-  await page.getByRole('tab', { name: 'Lists' }).click();
-}
 
 test('acceptance check 3: tapping the circle writes [x] to the file', async ({ page, vault }) => {
   await openVault(page);

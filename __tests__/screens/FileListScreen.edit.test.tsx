@@ -34,6 +34,12 @@ describe('reordering', () => {
     expect(services.haptics.playedEvents).toEqual(['dragStarted']);
   });
 
+  test('a lifted row says how many subtasks move with it', async () => {
+    await renderList('- [ ] A\n  - [ ] A1\n    - [ ] A11\n- [ ] B\n  - [ ] B1\n');
+    await liftRow('A');
+    expect(screen.getByText('With 2 subtasks')).toBeOnTheScreen();
+  });
+
   test('a subtask dropped under another task returns and says why', async () => {
     const services = await renderList('- [ ] A\n  - [ ] A1\n- [ ] B\n');
     await liftRow('A1');

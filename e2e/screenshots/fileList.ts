@@ -1,7 +1,12 @@
+import { createTaskUrl } from '../../src/navigation/taskLinks';
+import { createReadyFile } from '../../src/vault/vaultFile';
 import { captureScreen, expect, openVault, swipeBy, test } from '../support';
-import { getAddField, getCircle, getTaskRow, openList } from '../support/fileList';
+import { changeSetting, getAddField, getCircle, getTaskRow, openList } from '../support/fileList';
 
 const FRONTMATTER = '---\ntags: [todo]\n---\n';
+
+const emitLink = (page, url) =>
+  page.evaluate(link => window.previewServices.links.emitUrl(link), url);
 
 test('File list', async ({ page }) => {
   await openVault(page);
@@ -31,9 +36,44 @@ test('swipe actions and the flag sheet', async ({ page }) => {
   await captureScreen(page, 'flag-picker');
 });
 
-test.describe(() => {
+test('a conflict', async ({ page, vault }) => {
+  await openVault(page);
+  await openList(page, 'Website', 'work');
+  vault.writeFile('work/Website.md', vault.readFile('work/Website.md').replace('about', 'team'));
+  await getCircle(page, 'Write the about page').click();
+  await expect(page.getByTestId('toast')).toBeVisible();
+  await captureScreen(page, 'file-list-conflict');
+});
+
+test('a highlighted task, with the "+" row at the top', async ({ page, vault }) => {
+  await openVault(page);
+  await changeSetting(page, 'radio', 'Top');
+  const source = {
+    path: 'work/Website.md',
+    stat: null,
+    content: vault.readFile('work/Website.md'),
+  };
+  await emitLink(page, createTaskUrl(createReadyFile(source, 'todo', undefined).tasks[1]));
+  await captureScreen(page, 'file-list-highlight');
+});
+
+for (const [name, scenario, fileId, title] of [
+  ['downloading', 'download-failed', 'Lisbon trip.md', 'Downloading…'],
+  ['download-failed', 'download-failed', 'Taxes.md', 'The download didn’t finish'],
+  ['loading', 'slow-scan', 'work/Website.md', 'Opening your list…'],
+]) {
+  test(`the ${name} state`, async ({ page }) => {
+    await openVault(page, { scenario });
+    await emitLink(page, createTaskUrl({ fileId, id: '' }));
+    await expect(page.getByRole('heading', { name: title })).toBeVisible();
+    await captureScreen(page, `file-list-${name}`);
+  });
+}
+
+test.describe('a vault of edge cases', () => {
   test.use({
     files: {
+      'Old export.md': new Uint8Array([0xff, 0xfe, 0x41, 0]),
       'Empty.md': FRONTMATTER,
       'Errands.md': `${FRONTMATTER}- [x] Return the parcel\n- [x] Post the card\n- [ ] Buy lemons\n`,
       'a/b/c/d/e/f/Long.md': [
@@ -67,9 +107,7 @@ test.describe(() => {
 
   test('a finished list with completed tasks hidden', async ({ page }) => {
     await openVault(page);
-    await page.getByRole('tab', { name: 'Settings' }).click();
-    await page.getByRole('switch', { name: 'Show completed' }).click();
-    await page.getByRole('tab', { name: 'Lists' }).click();
+    await changeSetting(page, 'switch', 'Show completed');
     await openList(page, 'Errands');
     await getCircle(page, 'Buy lemons').click();
     await expect(page.getByText('All done here')).toBeVisible();
@@ -85,6 +123,13 @@ test.describe(() => {
     await captureScreen(page, 'file-list-long-text');
     await getAddField(page).focus();
     await captureScreen(page, 'file-list-scrolled');
+  });
+
+  test('an unreadable file', async ({ page }) => {
+    await openVault(page);
+    await emitLink(page, createTaskUrl({ fileId: 'Old export.md', id: '' }));
+    await expect(page.getByText('This file can’t be opened')).toBeVisible();
+    await captureScreen(page, 'file-list-unreadable');
   });
 
   test('a file that is gone', async ({ page, vault }) => {

@@ -25,3 +25,10 @@ export async function pressSwipeAction(page: Page, text: string, label: string):
   await swipeBy(getTaskRow(page, text), { x: -180 });
   await page.getByRole('button', { name: label, exact: true }).click();
 }
+
+/** Presses a control in Settings and returns to Lists. */
+export async function changeSetting(page: Page, role: 'radio' | 'switch', name: string) {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole(role, { name }).click();
+  await page.getByRole('tab', { name: 'Lists' }).click();
+}

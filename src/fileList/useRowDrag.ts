@@ -3,7 +3,6 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { LinearTransition } from 'react-native-reanimated';
 import { reorderItems, type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
-import { swipeDismissed } from '../components/task/taskRowsSlice';
 import { useServices } from '../services/ServicesContext';
 import { useAppDispatch } from '../store/hooks';
 import type { ListRow } from './listRows';
@@ -42,9 +41,8 @@ export function useRowDrag(rows: ListRow[]) {
   const beginDrag = useCallback(() => {
     dragRef.current = { rows: latestRowsRef.current };
     setFrozenRows(latestRowsRef.current);
-    dispatch(swipeDismissed());
     haptics.playHaptic('dragStarted');
-  }, [dispatch, haptics]);
+  }, [haptics]);
 
   /** Shows the rows as they were dropped, then lets them spring to their real order. */
   function returnRows(droppedRows: ListRow[]) {

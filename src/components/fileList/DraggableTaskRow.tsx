@@ -5,6 +5,8 @@ import { moveTaskOneStep } from '../../fileList/reorderActions';
 import { useAppDispatch } from '../../store/hooks';
 import { createStylesHook, radii, shadows } from '../../theme';
 import { TaskRow, type TaskRowProps } from '../task/TaskRow';
+import { rowUsed } from '../task/taskRowsSlice';
+import { SubtaskCountBadge } from './SubtaskCountBadge';
 
 export const DraggableTaskRow = memo(function DraggableTaskRow(props: TaskRowProps) {
   const { task, isFirst, isLast } = props;
@@ -12,6 +14,10 @@ export const DraggableTaskRow = memo(function DraggableTaskRow(props: TaskRowPro
   const styles = useStyles();
   const startDrag = useReorderableDrag();
   const isLifted = useIsActive();
+  const liftRow = () => {
+    dispatch(rowUsed(task.id));
+    startDrag();
+  };
   const moveActions = [
     { name: 'moveUp', label: 'Move up', run: () => dispatch(moveTaskOneStep(task, 'up')) },
     { name: 'moveDown', label: 'Move down', run: () => dispatch(moveTaskOneStep(task, 'down')) },
@@ -25,8 +31,9 @@ export const DraggableTaskRow = memo(function DraggableTaskRow(props: TaskRowPro
         isLast={isLast || isLifted}
         isNoteVisible
         extraActions={moveActions}
-        onLongPress={startDrag}
+        onLongPress={liftRow}
       />
+      {isLifted && <SubtaskCountBadge task={task} />}
     </View>
   );
 });

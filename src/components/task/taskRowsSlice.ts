@@ -18,7 +18,7 @@ interface TaskRowsState {
   recentTicks: RecentTicks;
   /** The one row that may show its swipe actions. */
   swipedTaskId: string | null;
-  /** The task that was toggled or swiped last, whose row a toast must not cover. */
+  /** The task that was toggled, swiped or lifted last, whose row a toast must not cover. */
   lastUsedTaskId: string | null;
 }
 
@@ -34,7 +34,7 @@ export const taskRowsSlice = createSlice({
     tickEnded(state, { payload: taskId }: PayloadAction<string>) {
       Reflect.deleteProperty(state.recentTicks, taskId);
     },
-    rowToggled(state, { payload: taskId }: PayloadAction<string>) {
+    rowUsed(state, { payload: taskId }: PayloadAction<string>) {
       state.swipedTaskId = null;
       state.lastUsedTaskId = taskId;
     },
@@ -51,7 +51,7 @@ export const taskRowsSlice = createSlice({
   },
 });
 
-export const { rowClosed, rowSwiped, rowToggled, swipeDismissed, tickEnded, tickUpdated } =
+export const { rowClosed, rowSwiped, rowUsed, swipeDismissed, tickEnded, tickUpdated } =
   taskRowsSlice.actions;
 
 export function selectRecentTicks({ taskRows }: { taskRows: TaskRowsState }): RecentTicks {

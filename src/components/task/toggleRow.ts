@@ -3,7 +3,7 @@ import { toggleTask } from '../../reward/toggleTask';
 import type { AppThunk } from '../../store';
 import { selectFile, selectTask } from '../../vault/selectors';
 import type { Task } from '../../vault/types';
-import { rowToggled, selectRecentTicks, tickEnded, tickUpdated } from './taskRowsSlice';
+import { rowUsed, selectRecentTicks, tickEnded, tickUpdated } from './taskRowsSlice';
 
 const EXIT_DELAY_MS = 1000;
 export const EXIT_DURATION_MS = 260;
@@ -44,7 +44,7 @@ export function toggleRow(task: Task): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     // A second tap would complete the next occurrence, which the row does not show yet.
     if (selectRecentTicks(getState())[task.id]?.isRepeating) return;
-    dispatch(rowToggled(task.id));
+    dispatch(rowUsed(task.id));
     if (task.done) dispatch(tickEnded(task.id));
     await dispatch(task.done ? toggleTask(task) : completeRow(task));
   };
