@@ -3,18 +3,28 @@ import { escapeOpenPercentComment } from './editText';
 import { addPrefix, type LinePrefix, readPrefix } from './indentation';
 import { findNotePrefix, readNoteLines } from './note';
 import { LINE_BREAK, RANGE_OPENER } from './patterns';
-import { getCarriageReturn, type LineSplice } from './source';
+import { getCarriageReturn, type LineSplice, stripCarriageReturn } from './source';
 import { scanStructure, type Structure, type TaskBlock } from './structure';
 
-function splitNote(note: string): string[] {
-  const lines = note.split(LINE_BREAK).map(line => (line.trim() === '' ? '' : line));
+interface NoteContext {
+  taskLine: string;
+  prefix: LinePrefix;
+  /** The note before the edit. */
+  oldLines?: string[];
+}
+
+/** An unchanged line keeps a separator such as U+2028, which ends no line in the file. */
+function splitNote(note: string, oldLines: string[]): string[] {
+  const unchangedLines = new Set(oldLines);
+  const lines = note
+    .split('\n')
+    .flatMap(line =>
+      unchangedLines.has(line) ? line : stripCarriageReturn(line).split(LINE_BREAK),
+    )
+    .map(line => (line.trim() === '' ? '' : line));
   while (lines.at(-1) === '') lines.pop();
-  return lines.slice(
-    Math.max(
-      0,
-      lines.findIndex(line => line !== ''),
-    ),
-  );
+  const firstContentIndex = lines.findIndex(line => line !== '');
+  return lines.slice(Math.max(0, firstContentIndex));
 }
 
 function escapeOpeners(line: string): string {
@@ -22,15 +32,27 @@ function escapeOpeners(line: string): string {
 }
 
 /** Splits `note` and escapes the lines that would become a task or hide one under `taskLine`. */
-export function prepareNoteLines(note: string, taskLine: string, prefix: LinePrefix): string[] {
+export function prepareNoteLines(
+  note: string,
+  { taskLine, prefix, oldLines = [] }: NoteContext,
+): string[] {
   const scanBlock = (lines: string[]) =>
     scanStructure([taskLine, ...lines.map(line => addPrefix(line, prefix))]);
+  const findUnclosedIndexes = (lines: string[]) =>
+    scanBlock(lines).unclosedRanges.map(range => range.lineIndex - 1);
 
-  const typedLines = splitNote(note);
-  const unclosedIndex = (scanBlock(typedLines).unclosedRanges[0]?.lineIndex ?? Infinity) - 1;
-  const lines = typedLines.map((line, index) =>
-    index >= unclosedIndex ? escapeOpeners(line) : line,
-  );
+  // An opener that was unclosed before the edit is the user's own text, and stays as it is.
+  const oldOpeners = new Set(findUnclosedIndexes(oldLines).map(index => oldLines[index]));
+  const findNewOpenerIndex = (lines: string[]) =>
+    findUnclosedIndexes(lines).find(index => !oldOpeners.has(lines[index])) ?? Infinity;
+
+  let lines = splitNote(note, oldLines);
+  const firstIndex = findNewOpenerIndex(lines);
+  lines = lines.map((line, index) => (index === firstIndex ? escapeOpeners(line) : line));
+  // Each escape can expose another opener. Escaping all the rest at once keeps this linear.
+  const nextIndex = findNewOpenerIndex(lines);
+  lines = lines.map((line, index) => (index >= nextIndex ? escapeOpeners(line) : line));
+
   const { isTask } = scanBlock(lines);
   return lines.map((line, index) => (isTask[index + 1] ? line.replace('[', '\\[') : line));
 }
@@ -55,7 +77,8 @@ export function planNoteEdit(
   const oldLines = readNoteLines(structure, block);
   if (note === oldLines.join('\n')) return [];
   const prefix = findNotePrefix(structure, block) ?? chooseNewNotePrefix(structure, block);
-  const newLines = prepareNoteLines(note, structure.lines[block.lineIndex] ?? '', prefix);
+  const taskLine = structure.lines[block.lineIndex] ?? '';
+  const newLines = prepareNoteLines(note, { taskLine, prefix, oldLines });
   const indexes = block.noteLineIndexes;
 
   return findHunks(oldLines, newLines).flatMap(hunk => {

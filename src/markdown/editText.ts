@@ -88,7 +88,9 @@ function hasSameFieldValues(oldBody: string, newBody: string): boolean {
 export function setText(body: string, typedText: string): string {
   const fields = findFields(body);
   if (typedText === getBodyText(body, fields)) return body;
-  const text = createBody(typedText);
+  // Escaping the `%%` that the line already opens would reveal the rest of its comment.
+  const keepsOpenComment = [body, typedText].every(each => findOpenPercentComment(each) !== -1);
+  const text = keepsOpenComment ? escapeBlockId(joinTextLines(typedText)) : createBody(typedText);
   const edited = replaceText(body, text);
   if (hasSameFieldValues(body, edited)) return edited;
 

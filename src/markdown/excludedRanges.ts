@@ -5,7 +5,7 @@ import {
   measureIndent,
   readPrefix,
 } from './indentation';
-import { findOpenPercentComment } from './inlineMask';
+import { findOpenPercentComment, maskCodeSpans } from './inlineMask';
 import { FENCE_CLOSER, LIST_ITEM, RANGE_MARKERS, RANGE_OPENER } from './patterns';
 
 /** CommonMark reads a marker that is indented this far into its container as text. */
@@ -75,19 +75,35 @@ function findRangeEnd(lines: string[], start: number, opener: Opener) {
   return { end: lines.length, isClosed: false };
 }
 
-/** Returns the last line of the `%%` comments that chain from line `start`, and if all close. */
-function findPercentCommentEnd(lines: string[], start: number) {
-  let lastIndex = start;
-  for (let index = start + 1; index < lines.length; index++) {
+/** Returns a function that finds the last line of the `%%` comments that chain from a line. */
+function createPercentCommentScanner(lines: string[]) {
+  // Searching to the end of the file for each unclosed fence would be quadratic.
+  let hasUnclosedFence = false;
+
+  /** A `%%` in fenced code, such as a Mermaid comment, closes nothing. */
+  function skipClosedFence(index: number): number {
     const line = lines[index] ?? '';
-    const closerOffset = line.indexOf('%%');
-    if (closerOffset === -1) continue;
-    lastIndex = index;
-    if (findOpenPercentComment(line.slice(closerOffset + 2)) === -1) {
-      return { lastIndex, isClosed: true };
-    }
+    const { quote, whitespace } = readPrefix(line);
+    const opener = readOpener(line, () => createListContainer(quote + whitespace));
+    if (!opener || opener.marker === '<!--' || hasUnclosedFence) return index + 1;
+    const { end, isClosed } = findRangeEnd(lines, index, opener);
+    hasUnclosedFence = !isClosed;
+    return isClosed ? end : index + 1;
   }
-  return { lastIndex, isClosed: false };
+
+  return (start: number) => {
+    let lastIndex = start;
+    for (let index = start + 1; index < lines.length; index = skipClosedFence(index)) {
+      const line = lines[index] ?? '';
+      const closerOffset = maskCodeSpans(line).indexOf('%%');
+      if (closerOffset === -1) continue;
+      lastIndex = index;
+      if (findOpenPercentComment(line.slice(closerOffset + 2)) === -1) {
+        return { lastIndex, isClosed: true };
+      }
+    }
+    return { lastIndex, isClosed: false };
+  };
 }
 
 /** Returns the indexes of the lines that contain a marker, in order. Most files have none. */
@@ -95,9 +111,11 @@ function findMarkerLines(lines: string[]): number[] {
   const text = lines.join('\n');
   const indexes: number[] = [];
   for (const marker of RANGE_MARKERS) {
-    if (!text.includes(marker)) continue;
-    for (let index = 0; index < lines.length; index++) {
-      if (lines[index]?.includes(marker)) indexes.push(index);
+    let index = 0;
+    let lineEnd = 0;
+    for (let offset = text.indexOf(marker); offset !== -1; offset = text.indexOf(marker, lineEnd)) {
+      while (lineEnd <= offset) lineEnd += (lines[index++]?.length ?? 0) + 1;
+      indexes.push(index - 1);
     }
   }
   return indexes.sort((a, b) => a - b);
@@ -124,6 +142,7 @@ export function findExcludedRanges(lines: string[], bodyStart: number): Excluded
   const unclosedRanges: UnclosedRange[] = [];
   const fences: ExcludedRanges['fences'] = [];
   const findListItem = createListTracker(lines, isExcluded);
+  const findPercentCommentEnd = createPercentCommentScanner(lines);
   let cursor = bodyStart;
 
   for (const index of findMarkerLines(lines)) {
@@ -139,7 +158,7 @@ export function findExcludedRanges(lines: string[], bodyStart: number): Excluded
       if (marker === 'fence') fences.push({ start: index, end });
       cursor = end;
     } else if (findOpenPercentComment(line) !== -1) {
-      const { lastIndex, isClosed } = findPercentCommentEnd(lines, index);
+      const { lastIndex, isClosed } = findPercentCommentEnd(index);
       if (!isClosed) unclosedRanges.push({ marker: 'percentComment', lineIndex: lastIndex });
       cursor = lastIndex + 1;
     }

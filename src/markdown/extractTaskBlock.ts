@@ -7,7 +7,14 @@ import {
   normalizeSegments,
   stripAngleBrackets,
 } from './paths';
-import { LINK_DEFINITION, LINK_DESTINATION, UNSAFE_PATH_CHARACTER, WIKI_LINK } from './patterns';
+import {
+  HTML_DESTINATION,
+  LINK_DEFINITION,
+  LINK_DESTINATION,
+  TEMPLATE_EXPRESSION,
+  UNSAFE_PATH_CHARACTER,
+  WIKI_LINK,
+} from './patterns';
 import { splitSource, stripCarriageReturn } from './source';
 import { getBlockLines, requireBlock, scanStructure } from './structure';
 
@@ -36,12 +43,14 @@ function rebasePath(path: string, paths: MovePaths, encode: (segment: string) =>
   );
   const sharedCount = divergence === -1 ? target.length : divergence;
   const relative = [...target.slice(sharedCount).map(() => '..'), ...segments.slice(sharedCount)];
-  return (relative.join('/') || '.') + path.slice(suffixOffset);
+  const trailingSlash = path[suffixOffset - 1] === '/' ? '/' : '';
+  return (relative.join('/') || '.') + trailingSlash + path.slice(suffixOffset);
 }
 
 function rebaseDestination(destination: string, paths: MovePaths): string {
   const path = stripAngleBrackets(destination);
-  if (!isLocalPath(path) || path.startsWith('/')) return destination;
+  const isRelative = isLocalPath(path) && !path.startsWith('/');
+  if (!isRelative || TEMPLATE_EXPRESSION.test(destination)) return destination;
   return destination.startsWith('<')
     ? `<${rebasePath(path, paths, name => encodeSegment(name).replaceAll('%20', ' '))}>`
     : rebasePath(path, paths, encodeSegment);
@@ -76,9 +85,16 @@ function rebaseLine(line: string, paths: MovePaths): string {
     const offset = text.length - (match[2]?.length ?? 0);
     return text.slice(0, offset) + rebaseDestination(text.slice(offset), paths);
   };
-  const withLinks = replaceOutsideCode(line, LINK_DESTINATION, rebaseMatch);
-  const withDefinition = replaceOutsideCode(withLinks, LINK_DEFINITION, rebaseMatch);
-  return replaceOutsideCode(withDefinition, WIKI_LINK, link => rebaseWikiLink(link, paths));
+  // A parenthesis directly after a wiki link is prose, not a destination.
+  const wikiLinkEnds = new Set(
+    Array.from(line.matchAll(WIKI_LINK), match => match.index + match[0].length),
+  );
+  let result = replaceOutsideCode(line, LINK_DESTINATION, (text, match) =>
+    wikiLinkEnds.has(match.index + text.indexOf('](') + 1) ? text : rebaseMatch(text, match),
+  );
+  result = replaceOutsideCode(result, LINK_DEFINITION, rebaseMatch);
+  result = replaceOutsideCode(result, HTML_DESTINATION, rebaseMatch);
+  return replaceOutsideCode(result, WIKI_LINK, link => rebaseWikiLink(link, paths));
 }
 
 /** Returns the task's block for an `insertBlock` edit of the file at `targetPath`. */

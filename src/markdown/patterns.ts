@@ -16,6 +16,8 @@ export const TASK_PREFIX = new RegExp(
   String.raw`^[\s>]*${LIST_MARKER}[ \t\u00A0]+\[[ \u00A0xX/]\][ \t\u00A0]\s*(?=\S)`,
 );
 export const LIST_ITEM = new RegExp(String.raw`^[ \t>]*${LIST_MARKER}(?:[ \t]+|\r?$)`);
+/** Spaces that Markdown reads as text: no-break, em, ideographic and the like. */
+export const TYPOGRAPHIC_INDENT = /^[\u00A0\u2000-\u200A\u3000]/;
 export const QUOTE_MARKER = /\s*> ?/y;
 export const BLANK_LINE = /^[\s>]*$/;
 export const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
@@ -78,6 +80,10 @@ export const WIKI_LINK = /(!?)\[\[([^[\]\n]+)\]\]/g;
 /** Captures an image's label, if any, and the destination as written. */
 export const LINK_DESTINATION =
   /(!\[(?:[^[\]]|\[[^[\]]*\]){0,500})?\]\( ?(<[^<>]*>|(?:[^\s()]|\([^\s()]*\)){1,2000})(?= ?\)| ["'(])/g;
+/** Captures the tag up to its `src` or `href` value, and that value. */
+export const HTML_DESTINATION = /(<[a-z]+\s(?:[^<>]{0,500}\s)?(?:src|href)=["'])([^"'<>]+)/gi;
+/** Templater's `<% %>` and the `{{ }}` of other template tools. */
+export const TEMPLATE_EXPRESSION = /<%|\{\{/;
 /** Only a destination with a file extension: `[Ann]: agreed` is more likely prose. */
 export const LINK_DEFINITION =
   /^([ \t>]*\[[^[\]^]+\]:[ \t]*)(<[^<>]*>|\S+\.\w{2,4})(?=\s*$|[ \t]+["'(])/g;

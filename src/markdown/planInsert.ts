@@ -6,7 +6,7 @@ import { findHeadings } from './headings';
 import { addPrefix, type LinePrefix, NO_PREFIX, readPrefix, reindentBlock } from './indentation';
 import { KANBAN_KEY, KANBAN_LANE_END, LIST_ITEM } from './patterns';
 import type { EditPlan } from './postcondition';
-import { scanStructure, type Structure } from './structure';
+import { isIndentedParagraph, scanStructure, type Structure } from './structure';
 import { truncateText } from './textLimit';
 import type { Placement, TaskDraft } from './types';
 
@@ -18,7 +18,7 @@ export function formatDraft(draft: TaskDraft): string[] {
   if (draft.dueDate) body = setDueDate(body, draft.dueDate);
 
   const taskLine = `- [ ] ${body}`;
-  const noteLines = draft.note ? prepareNoteLines(draft.note, taskLine, NOTE_PREFIX) : [];
+  const noteLines = prepareNoteLines(draft.note ?? '', { taskLine, prefix: NOTE_PREFIX });
   return [taskLine, ...noteLines.map(line => addPrefix(line, NOTE_PREFIX))];
 }
 
@@ -58,8 +58,9 @@ export function planInsert(
 
   const start = findInsertionIndex(structure, placement);
   const followingLines = structure.lines.slice(start);
+  const nextContent = followingLines.find(line => line.trim() !== '') ?? '';
   // Indented content below would otherwise become part of the inserted block.
-  const prefix = readPrefix(followingLines.find(line => line.trim() !== '') ?? '', 0);
+  const prefix = isIndentedParagraph(nextContent) ? NO_PREFIX : readPrefix(nextContent, 0);
   const nextLine = followingLines[0] ?? '';
   const isNextListItem = LIST_ITEM.test(nextLine) && readPrefix(nextLine).quoteDepth === 0;
   const separator = nextLine.trim() === '' || isNextListItem ? [] : [''];

@@ -2,7 +2,7 @@ import { type ExcludedRanges, findExcludedRanges } from './excludedRanges';
 import { EditRefusedError } from './errors';
 import { findBodyStart } from './frontmatter';
 import { BLANK, closeContainers, type Container, countColumns, readPrefix } from './indentation';
-import { TASK_PREFIX } from './patterns';
+import { TASK_PREFIX, TYPOGRAPHIC_INDENT } from './patterns';
 
 /** A task line and the deeper lines after it. */
 export interface TaskBlock extends Container {
@@ -44,6 +44,11 @@ function createBlock(taskPrefix: string, lineIndex: number, parent: TaskBlock | 
   };
 }
 
+/** Chinese and Japanese prose starts with ideographic spaces, which do not nest it in a list. */
+export function isIndentedParagraph(line: string): boolean {
+  return TYPOGRAPHIC_INDENT.test(line) && !TASK_PREFIX.test(line);
+}
+
 /** Finds the tasks and the lines that each one holds, without reading their fields. */
 export function scanStructure(lines: string[], bodyStart = findBodyStart(lines)): Structure {
   const { isExcluded, unclosedRanges, fences } = findExcludedRanges(lines, bodyStart);
@@ -56,9 +61,14 @@ export function scanStructure(lines: string[], bodyStart = findBodyStart(lines))
 
   for (let index = bodyStart; index < lines.length; index++) {
     const line = lines[index] ?? '';
-    const mayBeTask = line.includes(']') && !isExcluded[index];
+    const mayBeTask = line !== '' && !isExcluded[index] && line.includes(']');
     if (openBlocks.length === 0 && !mayBeTask) continue;
     if (closeContainers(openBlocks, line) === BLANK) continue;
+    const followsBlankLine = index > blankRunStart;
+    if (followsBlankLine && isIndentedParagraph(line)) {
+      const isContinuation = TYPOGRAPHIC_INDENT.test(lines[blankRunStart - 1] ?? '');
+      if (!isContinuation) openBlocks.length = 0;
+    }
 
     const owner = openBlocks.at(-1) ?? null;
     const taskPrefix = mayBeTask ? TASK_PREFIX.exec(line) : null;
