@@ -54,6 +54,12 @@ it('takes the count back when the write fails', async () => {
   expect(getCount()).toBe(0);
 });
 
+it('counts nothing when a tick fails and its reopening was already queued', async () => {
+  app.fileSystem.failNext('replaceFile', 'diskFull');
+  await Promise.all([toggle('Rake'), toggle('Rake')]);
+  expect(getCount()).toBe(0);
+});
+
 it('plays a different haptic for the last tick of a list', async () => {
   const playHaptic = jest.spyOn(app.services.haptics, 'playHaptic');
   await toggle('Rake');

@@ -4,7 +4,7 @@ import type { AppThunk } from '../store';
 import { toastShown } from '../store/toastSlice';
 import { getCurrentDate } from '../utils/dates';
 import { reportFailure } from '../vault/reportResult';
-import { selectFile } from '../vault/selectors';
+import { selectFile, selectTask } from '../vault/selectors';
 import { writeTaskChanges } from '../vault/taskActions';
 import type { Task } from '../vault/types';
 import { countCompletion } from './countCompletion';
@@ -24,6 +24,9 @@ export function toggleTask(task: Task): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const { text, fileId } = task;
     const done = !task.done;
+    const isDoneInStore = () => selectTask(getState(), fileId, task.id)?.done;
+    // A second tap can arrive before the row shows the first.
+    if (isDoneInStore() === done) return;
     if (done && hasUnsupportedRepeatRule(text)) {
       if (!(await services.dialogs.requestConfirmation(END_SERIES_CONFIRMATION))) return;
     }
@@ -38,7 +41,8 @@ export function toggleTask(task: Task): AppThunk<Promise<void>> {
 
     const result = await write;
     if (!result.ok) {
-      if (isCounted) dispatch(countCompletion(text, !done));
+      // A reopening that failed together with the tick before it has no completion to restore.
+      if (isCounted && (done || isDoneInStore())) dispatch(countCompletion(text, !done));
       dispatch(reportFailure(result.failure));
       return;
     }

@@ -23,7 +23,7 @@ export function restoreVault(): AppThunk<Promise<void>> {
 
 /** Shows the system picker. Resolves as soon as the scan has started. */
 export function chooseDirectory(): AppThunk<Promise<'chosen' | 'cancelled' | 'failed'>> {
-  return async (dispatch, getState, { services }) => {
+  return async (dispatch, getState, { services, writeQueue }) => {
     let directory: VaultDirectory | null;
     try {
       directory = await services.fileSystem.pickDirectory();
@@ -32,6 +32,8 @@ export function chooseDirectory(): AppThunk<Promise<'chosen' | 'cancelled' | 'fa
     }
     if (directory === null) return 'cancelled';
     const isSameDirectory = directory.id === getState().vault.directory?.id;
+    // The paths of queued edits would now lead into the new directory.
+    if (!isSameDirectory) writeQueue.pendingFiles.clear();
     dispatch(isSameDirectory ? accessRestored(directory) : directoryChanged(directory));
     void dispatch(scanVault());
     return 'chosen';

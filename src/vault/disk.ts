@@ -18,6 +18,7 @@ export interface Disk {
 
 interface DiskOptions {
   fileSystem: VaultFileSystem;
+  /** Called before each operation. Throws if the file can no longer be reached. */
   getPath: (fileId: string) => string;
   /** Throws if a file with this content must not be written. */
   assertWritable: (fileId: string, content: string) => void;
@@ -58,9 +59,9 @@ export function createDisk({
       } catch (error) {
         const hasChanged = error instanceof FileSystemError && error.code === 'contentChanged';
         if (hasChanged && attempt < MAX_ATTEMPT_COUNT) continue;
-        // The screen reverts to what is on disk now, if that can be read.
-        await readFile(fileId).catch(() => undefined);
-        throw error;
+        // A write can fail after it has landed. If it has not, the screen reverts to this read.
+        if ((await readFile(fileId).catch(() => null)) !== after) throw error;
+        return { fileId, before, after };
       }
     }
   }

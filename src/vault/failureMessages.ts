@@ -9,6 +9,8 @@ export function getFailureMessage(reason: WriteFailureReason, fileTitle: string)
   switch (reason) {
     case 'accessLost':
       return 'Not saved: Tickjot can no longer open your folder.';
+    case 'directoryChanged':
+      return 'Not saved: you switched to another folder.';
     case 'diskFull':
       return 'Not saved: your iPhone is out of space.';
     case 'notFound':

@@ -37,9 +37,14 @@ export function queueWrite(
     const pendingFiles = new Map(
       edits.map(({ fileId, transform }) => [fileId, dispatch(beginEdit(fileId, transform))]),
     );
+    const isAbandoned = (fileId: string) =>
+      writeQueue.pendingFiles.get(fileId) !== pendingFiles.get(fileId);
     const disk = createDisk({
       fileSystem: services.fileSystem,
-      getPath: fileId => baseFiles.get(fileId)?.path ?? fileId,
+      getPath(fileId) {
+        if (isAbandoned(fileId)) throw new WriteFailure('directoryChanged', fileId);
+        return baseFiles.get(fileId)?.path ?? fileId;
+      },
       assertWritable(fileId, content) {
         const { filterMode, filterTag } = getState().settings;
         const source = { path: fileId, stat: null, content };
@@ -66,7 +71,9 @@ export function queueWrite(
         (changes): WriteResult => ({ ok: true, changes }),
         (error: unknown): WriteResult => ({ ok: false, failure: recordFailure(error) }),
       );
-      pendingFiles.forEach((pendingFile, fileId) => dispatch(endEdit(fileId, pendingFile)));
+      pendingFiles.forEach((pendingFile, fileId) => {
+        if (!isAbandoned(fileId)) dispatch(endEdit(fileId, pendingFile));
+      });
       const reason = result.ok ? null : result.failure.reason;
       if (reason === 'accessLost') dispatch(accessLost());
       // The scan requests the download, and finds a renamed file under its new name.

@@ -1,14 +1,14 @@
 import type { AppThunk } from '../store';
-import { toastShown, type ToastContent } from '../store/toastSlice';
+import { toastShown, type ToastContent, type UndoRecord } from '../store/toastSlice';
 import { getFailureMessage } from './failureMessages';
 import type { WriteResult } from './queueWrite';
 import { selectFileTitle } from './selectors';
 import { isConflict, type WriteFailure } from './writeFailure';
 
-export function reportFailure({ reason, fileId }: WriteFailure): AppThunk {
+export function reportFailure({ reason, fileId }: WriteFailure, undo?: UndoRecord): AppThunk {
   return (dispatch, getState) => {
     const message = getFailureMessage(reason, selectFileTitle(getState(), fileId));
-    dispatch(toastShown({ message, kind: isConflict(reason) ? 'reloaded' : 'error' }));
+    dispatch(toastShown({ message, kind: isConflict(reason) ? 'reloaded' : 'error', undo }));
   };
 }
 

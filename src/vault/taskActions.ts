@@ -1,14 +1,20 @@
 import type { TaskChanges, TaskDraft } from '../markdown';
 import { countCompletion } from '../reward/countCompletion';
-import type { UndoRecord } from '../store/toastSlice';
+import { toastShown, type UndoRecord } from '../store/toastSlice';
 import { createAddEdit, createGuardedEdit } from './fileEdits';
 import { moveBlock } from './moveBlock';
 import { queueFileEdit } from './queueWrite';
-import { reportResult } from './reportResult';
+import { reportFailure, reportResult } from './reportResult';
 import { revertChanges } from './revertChanges';
 import { selectFileTitle } from './selectors';
 import type { Task } from './types';
-import { refuseAsConflict, withCurrentTask, type WriteThunk } from './withCurrentTask';
+import {
+  refuseAsConflict,
+  withCurrentTask,
+  withUnchangedTask,
+  type WriteThunk,
+} from './withCurrentTask';
+import { isConflict } from './writeFailure';
 
 function writeAndReport(write: WriteThunk, message: string): WriteThunk {
   return async dispatch => dispatch(reportResult(await dispatch(write), { message }));
@@ -48,27 +54,36 @@ export function reorderTask(task: Task, targetTask: Task, position: 'before' | '
 }
 
 export function deleteTask(task: Task): WriteThunk {
-  const write = withCurrentTask(task, ({ lineIndex }, file) =>
+  const write = withUnchangedTask(task, ({ lineIndex }, file) =>
     queueFileEdit(createGuardedEdit(file, { type: 'delete', lineIndex })),
   );
   return writeAndReport(write, 'Task deleted');
 }
 
-/** `targetFileId` must differ from the task's own file. */
 export function moveTask(seenTask: Task, targetFileId: string): WriteThunk {
   return (dispatch, getState) => {
+    if (targetFileId === seenTask.fileId) return Promise.resolve({ ok: true, changes: [] });
     const { placement } = getState().settings;
-    const write = withCurrentTask(seenTask, (task, sourceFile) =>
+    const write = withUnchangedTask(seenTask, (task, sourceFile) =>
       moveBlock({ task, sourceFile, targetFileId, placement }),
     );
     return dispatch(writeAndReport(write, `Moved to ${selectFileTitle(getState(), targetFileId)}`));
   };
 }
 
-export function undoEdit({ changes, completion }: UndoRecord): WriteThunk {
+export function undoEdit(undo: UndoRecord): WriteThunk {
   return async dispatch => {
+    const { changes, completion } = undo;
     const result = await dispatch(revertChanges(changes));
-    if (result.ok && completion) dispatch(countCompletion(completion.text, !completion.done));
-    return dispatch(reportResult(result, { message: 'Undone', undo: undefined }));
+    if (result.ok) {
+      if (completion) dispatch(countCompletion(completion.text, !completion.done));
+      dispatch(toastShown({ message: 'Undone' }));
+    } else {
+      // After a delete, `undo` holds the only copy of the task, so a failed write offers it again.
+      const { reason } = result.failure;
+      const canRetry = !isConflict(reason) && reason !== 'duplicated';
+      dispatch(reportFailure(result.failure, canRetry ? undo : undefined));
+    }
+    return result;
   };
 }

@@ -5,6 +5,8 @@ export type WriteFailureReason =
   | FileErrorCode
   | EditRefusalReason
   | 'malformedTags'
+  /** The user chose another directory while the edit was queued. */
+  | 'directoryChanged'
   /** A move or its undo stopped between its two writes. */
   | 'duplicated';
 

@@ -14,6 +14,7 @@ export interface PendingFile {
 }
 
 export interface WriteQueue {
+  /** Clearing it abandons the queued edits. */
   pendingFiles: Map<string, PendingFile>;
   /** Runs `job` after all earlier jobs have settled. */
   enqueue<Result>(job: () => Promise<Result>): Promise<Result>;
