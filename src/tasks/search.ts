@@ -14,6 +14,10 @@ export const getAllEntries = weakMapMemoize((order: TaskOrder, group: TaskGroup)
   order.groups[group].valuesArray(),
 );
 
+function containsAllWords(text: string, words: string[]): boolean {
+  return words.every(word => text.includes(word));
+}
+
 /** The first `maxCount` of `entries` that contain all `words`. */
 export function findMatchingEntries(
   entries: TaskEntry[],
@@ -25,7 +29,7 @@ export function findMatchingEntries(
   for (let index = 0; index < entries.length && matches.length < maxCount; index++) {
     const entry = entries[index];
     if (!entry?.searchText.includes(longestWord)) continue;
-    if (otherWords.every(word => entry.searchText.includes(word))) matches.push(entry);
+    if (containsAllWords(entry.searchText, otherWords)) matches.push(entry);
   }
   return matches;
 }

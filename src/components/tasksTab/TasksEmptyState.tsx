@@ -6,8 +6,8 @@ import { selectCompletedCount } from '../../reward/rewardSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsTaskOrderComplete } from '../../tasks/selectors';
 import { spacing } from '../../theme';
-import { formatCount } from '../../utils/formatCount';
 import { EmptyState } from '../EmptyState';
+import { AllDone } from '../fileList/AllDone';
 import { ListsEmptyState } from '../lists/ListsEmptyState';
 
 /** The Tasks tab without a row. */
@@ -34,9 +34,11 @@ function NoOpenTasks() {
   const doneCount = useAppSelector(state => selectCompletedCount(state, currentDate));
   const isComplete = useAppSelector(selectIsTaskOrderComplete);
   const hasScanFailed = useAppSelector(state => state.vault.scanStatus === 'failed');
+  const hasPendingDownloads = useAppSelector(state => state.vault.hasPendingDownloads);
   const { listedFileCount, filesWithTasksCount } = useFocusedSelector(selectVaultOverview);
 
-  if (!isComplete && !hasScanFailed) {
+  const isLoading = !isComplete || (hasPendingDownloads && listedFileCount === 0);
+  if (isLoading && !hasScanFailed) {
     return <EmptyState title="Looking for tasks…" message="They appear here as they are found." />;
   }
   // The cause is the directory or the filter, and the remedies are the same as in Lists.
@@ -44,8 +46,11 @@ function NoOpenTasks() {
     return <ListsEmptyState filesWithTasksCount={filesWithTasksCount} />;
   }
   if (doneCount > 0) {
-    const message = `You finished ${formatCount(doneCount, 'task')} today. Enjoy it.`;
-    return <EmptyState icon="check" title="All done" message={message} />;
+    return (
+      <View style={styles.allDone}>
+        <AllDone taskCount={doneCount} isSpacious={false} />
+      </View>
+    );
   }
   return (
     <EmptyState
@@ -56,4 +61,7 @@ function NoOpenTasks() {
   );
 }
 
-const styles = StyleSheet.create({ noResults: { paddingTop: spacing.lg } });
+const styles = StyleSheet.create({
+  noResults: { paddingTop: spacing.lg },
+  allDone: { flexGrow: 1, justifyContent: 'center' },
+});
