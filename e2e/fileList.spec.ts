@@ -2,6 +2,7 @@ import { dragTo, expect, openVault, swipeBy, test } from './support';
 import {
   changeSetting,
   getAddField,
+  getBox,
   getCircle,
   getTaskRow,
   openList,
@@ -57,7 +58,7 @@ test('acceptance check 6: a flag shows as a chip, and a second replaces it', asy
   for (const [label, tag] of [
     ['Needs input', '#needs-input'],
     ['Failed', '#failed'],
-  ]) {
+  ] as const) {
     await pressSwipeAction(page, 'Buy milk', 'Flag');
     await page.getByRole('radio', { name: label }).tap();
     await expect(getTaskRow(page, 'Buy milk')).toHaveText(`Buy milk${label}`);
@@ -104,7 +105,7 @@ test('reopening a task takes it out of today’s count', async ({ page }) => {
     ['B', '2 today'],
     ['B', 'Back on the list'],
     ['C', '2 today'],
-  ]) {
+  ] as const) {
     await getCircle(page, text).tap();
     await expect(page.getByTestId('toast')).toContainText(message);
   }
@@ -132,7 +133,7 @@ test('a swipe with the mouse does not also open the task', async ({ page }) => {
   await openVault(page);
   await openList(page, 'Board');
   await getTaskRow(page, 'B').hover({ position: { x: 300, y: 20 } });
-  const { y } = await getTaskRow(page, 'B').boundingBox();
+  const { y } = await getBox(getTaskRow(page, 'B'));
   await page.mouse.down();
   await page.mouse.move(100, y + 20, { steps: 8 });
   await page.mouse.up();

@@ -1,21 +1,29 @@
-import { createTaskUrl } from '../src/navigation/taskLinks';
-import { createReadyFile } from '../src/vault/vaultFile';
+import type { Locator, Page } from '@playwright/test';
 import { dragTo, expect, launchApp, openVault, test } from './support';
-import { getAddField, getCircle, getTaskRow, openList } from './support/fileList';
+import {
+  createLinkToTask,
+  getAddField,
+  getBox,
+  getCircle,
+  getTaskRow,
+  openList,
+} from './support/fileList';
 
 const FRONTMATTER = '---\ntags: [todo]\n---\n';
+/** Time for newly mounted rows to be measured, which is when an anchor would scroll back. */
+const SETTLE_MS = 3000;
 
-function createLines(taskCount, formatSuffix = () => '') {
+function createLines(taskCount: number, suffixes = ['']) {
   return Array.from(
     { length: taskCount },
-    (_, index) => `- [ ] Task ${index}${formatSuffix(index)}\n`,
+    (_, index) => `- [ ] Task ${index}${suffixes[index % suffixes.length]}\n`,
   );
 }
 
-async function expectRowAboveToast(page, row) {
+async function expectRowAboveToast(page: Page, row: Locator) {
   const getGap = async () => {
-    const rowBox = await row.boundingBox();
-    const toastBox = await page.getByTestId('toast').boundingBox();
+    const rowBox = await getBox(row);
+    const toastBox = await getBox(page.getByTestId('toast'));
     return toastBox.y - (rowBox.y + rowBox.height);
   };
   await expect.poll(getGap).toBeGreaterThanOrEqual(0);
@@ -33,11 +41,11 @@ test.describe('22 tasks on a tall screen', () => {
     await openList(page, 'Long');
     const boxes = [];
     for (let index = 0; index < 20; index++) {
-      boxes.push(await getCircle(page, `Task ${index}`).boundingBox());
+      boxes.push(await getBox(getCircle(page, `Task ${index}`)));
     }
     // Holds every write back, so that all 21 edits are queued at once.
-    let resumeRequests;
-    const pause = new Promise(resolve => (resumeRequests = resolve));
+    let resumeRequests: () => void = () => undefined;
+    const pause = new Promise<void>(resolve => (resumeRequests = resolve));
     await page.route('**/*', route => pause.then(() => route.continue()));
 
     for (const { x, y } of boxes) await page.touchscreen.tap(x + 26, y + 26);
@@ -53,8 +61,8 @@ test.describe('22 tasks on a tall screen', () => {
 });
 
 test.describe('5,000 tasks', () => {
-  const formatSuffix = index => ['', ' #important', '\n  A note\n\n  of two paragraphs'][index % 3];
-  const content = FRONTMATTER + createLines(5000, formatSuffix).join('');
+  const suffixes = ['', ' #important', '\n  A note\n\n  of two paragraphs'];
+  const content = FRONTMATTER + createLines(5000, suffixes).join('');
   test.use({ files: { 'Long.md': content } });
 
   test('only the rows near the viewport are mounted', async ({ page }) => {
@@ -86,10 +94,20 @@ test.describe('5,000 tasks', () => {
     await expectRowAboveToast(page, getAddField(page));
   });
 
+  test('the list can be scrolled away from the focused "+" row', async ({ page }) => {
+    await openVault(page);
+    await openList(page, 'Long');
+    await page.getByRole('button', { name: 'New task' }).tap();
+    await expect(getCircle(page, 'Task 4999')).toBeInViewport();
+    await page.waitForTimeout(SETTLE_MS);
+    await page.getByTestId('file-list').evaluate(list => (list.scrollTop -= 5000));
+    await page.waitForTimeout(SETTLE_MS);
+    await expect(getAddField(page)).not.toBeInViewport();
+  });
+
   test('a link on a cold start scrolls to a distant task and highlights it', async ({ page }) => {
     await openVault(page);
-    const { tasks } = createReadyFile({ path: 'Long.md', stat: null, content }, 'todo', undefined);
-    await launchApp(page, { link: createTaskUrl(tasks[4000]) });
+    await launchApp(page, { link: createLinkToTask('Long.md', content, 'Task 4000') });
     await expect(page.getByTestId('task-highlight').locator('..')).toHaveText(/^Task 4000/);
     await expect(page.getByTestId('task-highlight')).toBeHidden();
     await expect(getTaskRow(page, 'Task 4000')).toBeInViewport({ ratio: 1 });

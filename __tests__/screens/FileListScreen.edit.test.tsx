@@ -1,18 +1,16 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { liftRow, ROW_HEIGHT } from '../support/dragRow';
 import {
-  dropRow,
   FRONTMATTER,
   getBody,
   getTaskRow,
   getTaskTexts,
-  liftRow,
   LIST_PATH,
   pressAndFlush,
   pressButton,
   renderList,
   runRowAction,
 } from '../support/fileList';
-import { flushPromises } from '../support/renderApp';
 
 async function chooseFlag(text, label) {
   await runRowAction(text, 'flag');
@@ -22,8 +20,8 @@ async function chooseFlag(text, label) {
 describe('reordering', () => {
   test('acceptance check 4: dragging B above A keeps A’s note under A', async () => {
     const services = await renderList('- [ ] A\n  A’s note\n- [ ] B\n');
-    await liftRow('B');
-    await dropRow(1, 0);
+    const dropRow = await liftRow('B');
+    await dropRow(-45);
     expect(getBody(services)).toBe('- [ ] B\n- [ ] A\n  A’s note\n');
     expect(getTaskTexts()).toEqual(['B', 'A']);
   });
@@ -42,8 +40,8 @@ describe('reordering', () => {
 
   test('a subtask dropped under another task returns and says why', async () => {
     const services = await renderList('- [ ] A\n  - [ ] A1\n- [ ] B\n');
-    await liftRow('A1');
-    await dropRow(1, 2);
+    const dropRow = await liftRow('A1');
+    await dropRow(45);
     expect(screen.getByText('A subtask stays with its task.')).toBeOnTheScreen();
     await waitFor(() => expect(getTaskTexts()).toEqual(['A', 'A1', 'B']));
     expect(getBody(services)).toBe('- [ ] A\n  - [ ] A1\n- [ ] B\n');
@@ -51,20 +49,19 @@ describe('reordering', () => {
 
   test('the lifted task is the one that moves when the file changes during the drag', async () => {
     const services = await renderList('- [ ] A\n- [ ] B\n');
-    await liftRow('B');
+    const dropRow = await liftRow('B');
     services.fileSystem.setContent(LIST_PATH, `${FRONTMATTER}- [ ] New\n- [ ] A\n- [ ] B\n`);
     await act(() => services.lifecycle.emit('foreground'));
     await screen.findByText('Notes · 0 of 3 done');
-    await dropRow(1, 0);
+    await dropRow(-45);
     expect(getBody(services)).toBe('- [ ] New\n- [ ] B\n- [ ] A\n');
   });
 
-  test('a drop lands even if the list reports only the end of the drag', async () => {
+  test('a row released at exactly its resting offset still moves', async () => {
     const services = await renderList('- [ ] A\n- [ ] B\n');
-    await liftRow('B');
-    await fireEvent(screen.getByTestId('file-list'), 'dragEnd', { from: 1, to: 0 });
-    await waitFor(() => expect(getBody(services)).toBe('- [ ] B\n- [ ] A\n'), { timeout: 5000 });
-    await flushPromises();
+    const dropRow = await liftRow('B');
+    await dropRow(-ROW_HEIGHT);
+    expect(getBody(services)).toBe('- [ ] B\n- [ ] A\n');
   });
 
   test('VoiceOver moves a task down across a heading', async () => {

@@ -47,21 +47,6 @@ export async function runRowAction(text, actionName) {
   await flushPromises();
 }
 
-export async function liftRow(text) {
-  await fireEvent(getTaskRow(text), 'longPress');
-  // The drag starts on the UI runtime's next frame.
-  await act(async () => {
-    await new Promise(resolve => requestAnimationFrame(resolve));
-    await new Promise(resolve => setTimeout(resolve));
-  });
-}
-
-/** Jest lays nothing out, so the drop is given as row indexes, headings included. */
-export async function dropRow(from, to) {
-  await fireEvent(screen.getByTestId('file-list'), 'reorder', { from, to });
-  await flushPromises();
-}
-
 export async function addTask(text) {
   await fireEvent.changeText(getAddField(), text);
   await fireEvent(getAddField(), 'submitEditing');

@@ -1,11 +1,18 @@
+import type { Page } from '@playwright/test';
 import { createTaskUrl } from '../../src/navigation/taskLinks';
-import { createReadyFile } from '../../src/vault/vaultFile';
 import { captureScreen, expect, openVault, swipeBy, test } from '../support';
-import { changeSetting, getAddField, getCircle, getTaskRow, openList } from '../support/fileList';
+import {
+  changeSetting,
+  createLinkToTask,
+  getAddField,
+  getCircle,
+  getTaskRow,
+  openList,
+} from '../support/fileList';
 
 const FRONTMATTER = '---\ntags: [todo]\n---\n';
 
-const emitLink = (page, url) =>
+const emitLink = (page: Page, url: string) =>
   page.evaluate(link => window.previewServices.links.emitUrl(link), url);
 
 test('File list', async ({ page }) => {
@@ -48,12 +55,8 @@ test('a conflict', async ({ page, vault }) => {
 test('a highlighted task, with the "+" row at the top', async ({ page, vault }) => {
   await openVault(page);
   await changeSetting(page, 'radio', 'Top');
-  const source = {
-    path: 'work/Website.md',
-    stat: null,
-    content: vault.readFile('work/Website.md'),
-  };
-  await emitLink(page, createTaskUrl(createReadyFile(source, 'todo', undefined).tasks[1]));
+  const path = 'work/Website.md';
+  await emitLink(page, createLinkToTask(path, vault.readFile(path), 'Read the launch post'));
   await captureScreen(page, 'file-list-highlight');
 });
 
@@ -61,7 +64,7 @@ for (const [name, scenario, fileId, title] of [
   ['downloading', 'download-failed', 'Lisbon trip.md', 'Downloading…'],
   ['download-failed', 'download-failed', 'Taxes.md', 'The download didn’t finish'],
   ['loading', 'slow-scan', 'work/Website.md', 'Opening your list…'],
-]) {
+] as const) {
   test(`the ${name} state`, async ({ page }) => {
     await openVault(page, { scenario });
     await emitLink(page, createTaskUrl({ fileId, id: '' }));

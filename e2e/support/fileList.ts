@@ -1,4 +1,6 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { createTaskUrl } from '../../src/navigation/taskLinks';
+import { createReadyFile } from '../../src/vault/vaultFile';
 import { swipeBy } from './gestures';
 
 export function getCircle(page: Page, text: string) {
@@ -31,4 +33,18 @@ export async function changeSetting(page: Page, role: 'radio' | 'switch', name: 
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole(role, { name }).click();
   await page.getByRole('tab', { name: 'Lists' }).click();
+}
+
+export async function getBox(locator: Locator) {
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`${String(locator)} is not visible`);
+  return box;
+}
+
+/** The deep link to the task with this text, in a file with this content. */
+export function createLinkToTask(path: string, content: string, text: string): string {
+  const { tasks } = createReadyFile({ path, stat: null, content }, 'todo', undefined);
+  const task = tasks.find(candidate => candidate.text === text);
+  if (!task) throw new Error(`${path} has no task with the text "${text}"`);
+  return createTaskUrl(task);
 }

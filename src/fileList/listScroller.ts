@@ -6,6 +6,8 @@ import { createRowLayout } from './rowLayout';
 const ANCHOR_VIEWPORT_FRACTION = 0.3;
 /** A longer scroll jumps, because an animation would mount the rows that it passes. */
 const MAX_ANIMATED_VIEWPORT_COUNT = 2;
+/** Scrolling this far from a reached anchor, by whatever means, releases it. */
+const RELEASE_DISTANCE = 100;
 
 export type ScrollAnchor = 'start' | 'end' | { rowKey: string };
 
@@ -24,13 +26,15 @@ export function createListScroller(getScrollOffset: () => number) {
   let list: FlatList<ListRow> | null = null;
   let anchor: ScrollAnchor | null = null;
   let isUpdateScheduled = false;
+  let target = { offset: 0, isReached: false };
 
   function scrollToOffset(targetOffset: number) {
     const { contentHeight, viewportHeight } = metrics;
     const offset = Math.max(0, Math.min(targetOffset, contentHeight - viewportHeight));
     const distance = Math.abs(offset - getScrollOffset());
     const animated = distance < MAX_ANIMATED_VIEWPORT_COUNT * viewportHeight;
-    if (distance >= 1) list?.scrollToOffset({ offset, animated });
+    target = { offset, isReached: distance < 1 };
+    if (!target.isReached) list?.scrollToOffset({ offset, animated });
   }
 
   function findRowLayout(rowKey: string) {
@@ -75,7 +79,13 @@ export function createListScroller(getScrollOffset: () => number) {
     },
     setAnchor: (nextAnchor: ScrollAnchor | null) => {
       anchor = nextAnchor;
+      target.isReached = false;
       scheduleUpdate();
+    },
+    handleScroll: (scrollOffset: number) => {
+      const distance = Math.abs(scrollOffset - target.offset);
+      if (distance < 1) target.isReached = true;
+      else if (target.isReached && distance > RELEASE_DISTANCE) anchor = null;
     },
     /** Scrolls a visible row out of the bottom `coveredHeight` points, as far as its top allows. */
     uncoverRow: (rowKey: string, coveredHeight: number) => {

@@ -37,9 +37,13 @@ export function useListScroll(rows: ListRow[], title: string) {
     [scroller, store, toastClearance],
   );
 
+  const handleScroll = (offset: number) => {
+    setScrollOffset(offset);
+    scroller.handleScroll(offset);
+  };
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
     scrollOffset.set(contentOffset.y);
-    scheduleOnRN(setScrollOffset, contentOffset.y);
+    scheduleOnRN(handleScroll, contentOffset.y);
   });
 
   return {

@@ -21,7 +21,8 @@ const LIFTED_CELL = { opacity: 1 };
 /** The list calls the builder API's methods, although its prop is typed as the hook API's gesture. */
 function createDragGesture() {
   // eslint-disable-next-line @typescript-eslint/no-deprecated
-  return Gesture.Pan().activateAfterLongPress(DRAG_ACTIVATION_MS) as unknown as PanGesture;
+  const gesture = Gesture.Pan().activateAfterLongPress(DRAG_ACTIVATION_MS);
+  return gesture.withTestId('row-drag') as unknown as PanGesture;
 }
 
 /** The list's reorder props. `data` is frozen during a drag, so that the drag's indexes stay valid. */

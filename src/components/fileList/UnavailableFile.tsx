@@ -43,7 +43,7 @@ function UnavailableState({ fileId }: { fileId: string }) {
       <EmptyState
         icon="cloudDownload"
         title="Downloading…"
-        message="This file is on its way from your cloud drive. Its tasks appear as soon as it’s here."
+        message="It’s on its way from your cloud drive. Its tasks appear by themselves."
       />
     );
   }

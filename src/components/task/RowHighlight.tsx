@@ -11,5 +11,5 @@ export function RowHighlight() {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  highlight: { ...StyleSheet.absoluteFill, backgroundColor: colors.accentSubtle },
+  highlight: { ...StyleSheet.absoluteFill, zIndex: -1, backgroundColor: colors.accentSubtle },
 }));
