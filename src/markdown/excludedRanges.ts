@@ -10,6 +10,7 @@ import { FENCE_CLOSER, LIST_ITEM, RANGE_MARKERS, RANGE_OPENER } from './patterns
 
 /** CommonMark reads a marker that is indented this far into its container as text. */
 const CODE_INDENT = 4;
+const TOP_LEVEL: Container = { quoteDepth: 0, minimumIndent: 0 };
 
 export interface UnclosedRange {
   marker: 'fence' | 'htmlComment' | 'percentComment';
@@ -27,6 +28,7 @@ export interface ExcludedRanges {
 interface Opener {
   marker: string;
   container: Container;
+  startsListItem?: boolean;
 }
 
 /** Returns the container whose content starts after `lineStart`, the start of a list item. */
@@ -39,7 +41,9 @@ function readOpener(line: string, findListItem: () => Container | undefined): Op
   const match = RANGE_OPENER.exec(line);
   if (!match) return null;
   const [, lineStart = '', marker = ''] = match;
-  if (LIST_ITEM.test(lineStart)) return { marker, container: createListContainer(lineStart) };
+  if (lineStart === '') return { marker, container: TOP_LEVEL };
+  if (LIST_ITEM.test(lineStart))
+    return { marker, container: createListContainer(lineStart), startsListItem: true };
 
   const { quoteDepth, whitespace } = readPrefix(line);
   const listItem = whitespace === '' ? undefined : findListItem();
@@ -50,6 +54,7 @@ function readOpener(line: string, findListItem: () => Container | undefined): Op
 }
 
 function isClosingFence(line: string, { marker, container }: Opener): boolean {
+  if (line === marker) return true;
   if (!line.includes(marker)) return false;
   const { quote, whitespace } = readPrefix(line, container.quoteDepth);
   return (
@@ -162,8 +167,8 @@ export function findExcludedRanges(lines: string[], bodyStart: number): Excluded
       if (!isClosed) unclosedRanges.push({ marker: 'percentComment', lineIndex: lastIndex });
       cursor = lastIndex + 1;
     }
-    // Text before the marker is outside the range, so such a line can still be a task.
-    isExcluded.fill(true, opener && !LIST_ITEM.test(line) ? index : index + 1, cursor);
+    // A list marker or text before the opener is outside the range, so its line is not excluded.
+    isExcluded.fill(true, opener && !opener.startsListItem ? index : index + 1, cursor);
   }
   return { isExcluded, unclosedRanges, fences };
 }

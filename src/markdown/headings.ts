@@ -15,7 +15,8 @@ export interface Heading extends ParsedHeading {
 function readAtxHeading(line: string, lineIndex: number): Heading | null {
   const match = ATX_HEADING.exec(line);
   if (!match) return null;
-  const text = line.slice(match[0].length).trim().replace(ATX_CLOSING_SEQUENCE, '').trim();
+  let text = line.slice(match[0].length).trim();
+  if (text.endsWith('#')) text = text.replace(ATX_CLOSING_SEQUENCE, '').trim();
   return { lineIndex, text, level: match[1]?.length ?? 1 };
 }
 
@@ -37,7 +38,7 @@ export function findHeadings(structure: Structure, { stopAtTitle = false } = {})
   for (let index = bodyStart; index < lines.length; index++) {
     const line = lines[index];
     if (!line || isTask[index] || isExcluded[index] || ownerIndexes[index] !== -1) continue;
-    const firstCharacter = line.trimStart()[0];
+    const firstCharacter = line[0] === ' ' ? line.trimStart()[0] : line[0];
     let heading = null;
     if (firstCharacter === '#') heading = readAtxHeading(line, index);
     if (firstCharacter === '=' || firstCharacter === '-') {

@@ -23,11 +23,12 @@ function maskRanges(text: string, ranges: TextRange[]): string {
 
 export function maskCodeSpans(line: string): string {
   if (!line.includes('`')) return line;
-  const runs = Array.from(line.matchAll(BACKTICK_RUN), match => ({
-    start: match.index,
-    length: match[0].length,
-  }));
-  const lastStartByLength = new Map(runs.map(run => [run.length, run.start]));
+  const runs = [];
+  const lastStartByLength = new Map<number, number>();
+  for (let match = BACKTICK_RUN.exec(line); match; match = BACKTICK_RUN.exec(line)) {
+    runs.push({ start: match.index, length: match[0].length });
+    lastStartByLength.set(match[0].length, match.index);
+  }
 
   const spans: TextRange[] = [];
   let opener = null;

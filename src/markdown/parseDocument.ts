@@ -25,7 +25,7 @@ function readTask(structure: Structure, block: TaskBlock): ParsedTask {
     links: [],
   };
 
-  const markdown = `${task.text}\n${task.note}`;
+  const markdown = task.note === '' ? task.text : `${task.text}\n${task.note}`;
   if (markdown.includes('![') || markdown.includes('://')) {
     const visibleNoteLines = block.noteLineIndexes
       .filter(index => !structure.isExcluded[index])
