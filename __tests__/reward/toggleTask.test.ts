@@ -1,7 +1,7 @@
 import { selectCompletedCount } from '../../src/reward/rewardSlice';
 import { toggleTask } from '../../src/reward/toggleTask';
 import { getCurrentDate } from '../../src/utils/dates';
-import { moveTask, undoEdit } from '../../src/vault/taskActions';
+import { moveTask, undoEdit, updateTask } from '../../src/vault/taskActions';
 import { createTestStore } from '../support/createTestStore';
 
 let app;
@@ -33,6 +33,13 @@ it('takes the count back when the task is reopened after a move', async () => {
   await toggle('Rake');
   await app.dispatch(moveTask(app.getTask('a.md', 'Rake'), 'b.md'));
   await toggle('Rake', 'b.md');
+  expect(getCount()).toBe(0);
+});
+
+it('takes the count back when the task is reopened after its text was edited', async () => {
+  await toggle('Rake');
+  await app.dispatch(updateTask(app.getTask('a.md', 'Rake'), { text: 'Rake leaves' }));
+  await toggle('Rake leaves');
   expect(getCount()).toBe(0);
 });
 

@@ -45,6 +45,15 @@ it('picks up a finished download without a user action', async () => {
   expect(app.getFile('a.md').status).toBe('ready');
 });
 
+it('keeps polling a download after a failed scan', async () => {
+  app.fileSystem.setDownloadStatus('a.md', 'notDownloaded');
+  await enterForeground();
+  app.fileSystem.failNext('listFiles', 'ioFailure');
+  app.fileSystem.setDownloadStatus('a.md', 'downloaded');
+  await jest.advanceTimersByTimeAsync(5_000);
+  expect(app.getFile('a.md').status).toBe('ready');
+});
+
 it('does not poll when nothing is downloading', async () => {
   const listFiles = jest.spyOn(app.fileSystem, 'listFiles');
   await jest.advanceTimersByTimeAsync(120_000);

@@ -1,7 +1,9 @@
 import type { RootState } from '../store';
 import { selectFile } from '../vault/selectors';
-import { INBOX_FILE_ID } from './writeCapturedTasks';
 
+export const INBOX_FILE_ID = 'Inbox.md';
+
+/** An inbox that the user made under another spelling is used instead of a second one. */
 const INBOX_SPELLINGS = [INBOX_FILE_ID, 'inbox.md', 'INBOX.md', 'Inbox.MD'];
 
 /** The file that `writeCapturedTasks` will write for `targetFileId`. It may not exist yet. */

@@ -1,14 +1,9 @@
 import { moveOverflowToNote, type Placement, type TaskDraft } from '../markdown';
 import { createAddEdit } from '../vault/fileEdits';
 import { queueFileEdit, queueWrite } from '../vault/queueWrite';
-import { selectFile } from '../vault/selectors';
 import type { WriteThunk } from '../vault/withCurrentTask';
 import { convertToWriteFailure } from '../vault/writeFailure';
-
-export const INBOX_FILE_ID = 'Inbox.md';
-
-/** An inbox that the user made under another spelling is used instead of a second one. */
-const INBOX_SPELLINGS = [INBOX_FILE_ID, 'inbox.md', 'INBOX.md', 'Inbox.MD'];
+import { selectTargetFileId } from './selectTargetFileId';
 
 const PLAIN_YAML_TAG = /^[a-z][\w/-]*$/i;
 
@@ -19,7 +14,7 @@ function createInboxHeader(filterTag: string): string {
 
 function addToInbox(drafts: TaskDraft[], placement: Placement): WriteThunk {
   return (dispatch, getState) => {
-    const fileId = INBOX_SPELLINGS.find(id => selectFile(getState(), id)) ?? INBOX_FILE_ID;
+    const fileId = selectTargetFileId(getState(), null);
     const edit = createAddEdit(fileId, drafts, placement);
     const header = createInboxHeader(getState().settings.filterTag);
     return dispatch(

@@ -2,7 +2,7 @@ import { foldText } from '../utils/foldText';
 
 const NUMBER_WIDTH = 16;
 
-function getSortKey(text: string): string {
+export function getSortKey(text: string): string {
   return foldText(text).replace(/\d+/g, digits => digits.padStart(NUMBER_WIDTH, '0'));
 }
 

@@ -29,13 +29,17 @@ export const rewardSlice = createSlice({
       if (payload.done) state.completedTextHashes.push(hash);
       else if (index !== -1) state.completedTextHashes.splice(index, 1);
     },
+    completedTaskRenamed(state, { payload }: PayloadAction<{ oldText: string; newText: string }>) {
+      const index = state.completedTextHashes.indexOf(hashText(payload.oldText));
+      if (index !== -1) state.completedTextHashes[index] = hashText(payload.newText);
+    },
     listFinished(state) {
       state.finishedListCount += 1;
     },
   },
 });
 
-export const { completionChanged, listFinished } = rewardSlice.actions;
+export const { completedTaskRenamed, completionChanged, listFinished } = rewardSlice.actions;
 
 export function selectCompletedCount({ reward }: { reward: RewardState }, date: string): number {
   return reward.date === date ? reward.completedTextHashes.length : 0;

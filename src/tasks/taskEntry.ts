@@ -1,3 +1,4 @@
+import { getSortKey } from '../lists/sortNaturally';
 import type { TaskFlag } from '../markdown';
 import { foldText } from '../utils/foldText';
 import type { Task, VaultFile } from '../vault/types';
@@ -37,7 +38,7 @@ function getTaskGroup({ dueDate, flag }: Task, currentDate: string): TaskGroup {
  * attention flag, due date, file title and line.
  */
 export function createEntryFactory(file: VaultFile, currentDate: string) {
-  const fileKey = `${foldText(file.title)}\0${file.id}\0`;
+  const fileKey = `${getSortKey(file.title)}\0${file.id}\0`;
   return (task: Task): TaskEntry => {
     const flagIndex = ATTENTION_FLAGS.indexOf(task.flag);
     const keyParts = [

@@ -17,7 +17,7 @@ function startDownloadPolling(store: AppStore): Unsubscribe {
     state => state.vault.scanStatus,
     scanStatus => {
       clearTimeout(timer);
-      if (scanStatus !== 'idle') return;
+      if (scanStatus === 'scanning') return;
       if (store.getState().vault.hasPendingDownloads) {
         timer = setTimeout(() => void store.dispatch(scanVault()), delayMs);
         delayMs = Math.min(delayMs * 1.5, MAX_POLL_DELAY_MS);

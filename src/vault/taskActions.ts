@@ -1,5 +1,6 @@
 import type { TaskChanges, TaskDraft } from '../markdown';
 import { countCompletion } from '../reward/countCompletion';
+import { completedTaskRenamed } from '../reward/rewardSlice';
 import { toastShown, type UndoRecord } from '../store/toastSlice';
 import { createAddEdit, createGuardedEdit } from './fileEdits';
 import { moveBlock } from './moveBlock';
@@ -30,8 +31,18 @@ export function writeTaskChanges(seenTask: Task, changes: TaskChanges): WriteThu
   });
 }
 
-export function updateTask(task: Task, changes: Omit<TaskChanges, 'done'>, message = 'Saved') {
-  return writeAndReport(writeTaskChanges(task, changes), message);
+export function updateTask(
+  task: Task,
+  changes: Omit<TaskChanges, 'done'>,
+  message = 'Saved',
+): WriteThunk {
+  return async dispatch => {
+    const result = await dispatch(writeAndReport(writeTaskChanges(task, changes), message));
+    if (result.ok && task.done && changes.text !== undefined) {
+      dispatch(completedTaskRenamed({ oldText: task.text, newText: changes.text }));
+    }
+    return result;
+  };
 }
 
 export function addTasks(fileId: string, drafts: TaskDraft[]): WriteThunk {

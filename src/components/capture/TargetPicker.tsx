@@ -1,5 +1,5 @@
 import { selectCaptureTargetFileId, targetChosen } from '../../capture/captureDraftSlice';
-import { INBOX_FILE_ID } from '../../capture/writeCapturedTasks';
+import { INBOX_FILE_ID } from '../../capture/selectTargetFileId';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { FilePicker } from '../filePicker/FilePicker';
 import { PillButton } from '../Pill';

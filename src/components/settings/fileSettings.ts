@@ -1,4 +1,4 @@
-import { INBOX_FILE_ID } from '../../capture/writeCapturedTasks';
+import { INBOX_FILE_ID } from '../../capture/selectTargetFileId';
 import type { FileSettingName } from '../../navigation/types';
 import type { LeadingChoice } from '../filePicker/FilePicker';
 import type { IconName } from '../icons';
