@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { impactAsync, notificationAsync } from 'expo-haptics';
 import { Alert, AppState, Linking } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createNativeServices } from '../../src/services/native';
 
 jest.mock('expo', () => ({ requireNativeModule: () => ({}) }));
@@ -78,6 +79,16 @@ test('the date picker confirms the date that it shows', async () => {
   await render(<DatePicker isVisible date={date} onConfirm={onConfirm} onCancel={jest.fn()} />);
   await userEvent.press(screen.getByText('Set date'));
   expect(onConfirm).toHaveBeenCalledWith(date);
+});
+
+test('the date picker stays clear of the home indicator', async () => {
+  const { DatePicker } = services.dialogs;
+  await render(
+    <SafeAreaInsetsContext value={{ top: 62, right: 0, bottom: 34, left: 0 }}>
+      <DatePicker isVisible date={new Date()} onConfirm={jest.fn()} onCancel={jest.fn()} />
+    </SafeAreaInsetsContext>,
+  );
+  expect(screen.getByRole('button', { name: 'Cancel' }).parent).toHaveStyle({ marginBottom: 34 });
 });
 
 describe('haptics', () => {

@@ -1,6 +1,8 @@
 import { Alert, useColorScheme } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { darkColors, lightColors } from '../../theme/colors';
+import { spacing } from '../../theme/metrics';
 import type { Confirmation, DatePickerProps, Dialogs } from '../system';
 
 function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
@@ -20,6 +22,7 @@ function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
 function DatePicker(props: DatePickerProps) {
   const isDark = useColorScheme() === 'dark';
   const { accent } = isDark ? darkColors : lightColors;
+  const insets = useSafeAreaInsets();
   return (
     <DateTimePickerModal
       {...props}
@@ -29,6 +32,8 @@ function DatePicker(props: DatePickerProps) {
       buttonTextColorIOS={accent}
       confirmTextIOS="Set date"
       isDarkModeEnabled={isDark}
+      // The library infers the inset from a list of screen heights that ends at the iPhone 15.
+      modalStyleIOS={{ marginBottom: Math.max(insets.bottom, spacing.md) }}
     />
   );
 }
