@@ -44,6 +44,25 @@ test('a swipe shows the next picture', async ({ page }) => {
   await expect(page.getByText('2 of 3')).toBeVisible();
 });
 
+test('a pull down closes the viewer and nothing else', async ({ page }) => {
+  const picture = await openFirstPicture(page);
+  // The mouse pulls, because the browser takes a vertical touch for scrolling. The gallery reads
+  // the direction from the first velocity, which is zero if a busy machine delays the events.
+  await expect(async () => {
+    await page.mouse.up();
+    await page.mouse.move(190, 300);
+    await page.mouse.down();
+    await page.mouse.move(190, 330, { steps: 15 });
+    await page.mouse.move(190, 600);
+    await expect
+      .poll(async () => (await picture.boundingBox())?.y, { timeout: 1000 })
+      .toBeGreaterThan(400);
+  }).toPass();
+  await page.mouse.up();
+  await expect(page.getByTestId('picture-viewer')).toBeHidden();
+  await expect(getButton(page, 'Picture tiles-green.png')).toBeVisible();
+});
+
 test('a double tap zooms in', async ({ page }) => {
   const picture = await openFirstPicture(page);
   const fittedWidth = await getWidth(picture);

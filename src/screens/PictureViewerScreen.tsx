@@ -1,12 +1,15 @@
 import { useRef, useState } from 'react';
 import { AccessibilityInfo, StatusBar, View } from 'react-native';
-import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Gallery, type GalleryRefType, type VerticalPullOptions } from 'react-native-zoom-toolkit';
 import { PicturePage } from '../components/pictures/PicturePage';
 import { formatPosition, ViewerFooter, ViewerHeader } from '../components/pictures/ViewerBars';
 import type { ScreenProps } from '../navigation/types';
 import { createStylesHook, spacing } from '../theme';
 
 const MAX_ZOOM_SCALE = 4;
+const CLOSE_PULL_DISTANCE = 100;
 /** The current page and its two neighbours, each decoded at full resolution. */
 const MOUNTED_PAGE_COUNT = 3;
 
@@ -15,7 +18,19 @@ export function PictureViewerScreen({ navigation, route }: ScreenProps<'PictureV
   const styles = useStyles();
   const galleryRef = useRef<GalleryRefType>(null);
   const [currentIndex, setCurrentIndex] = useState(imageIndex);
-  const closeViewer = () => navigation.goBack();
+  const pullDistance = useSharedValue(0);
+
+  function closeViewer() {
+    // A released pull is reported on every frame until the picture is back in place.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const closeAfterPull = ({ released, translateY }: VerticalPullOptions) => {
+    'worklet';
+    // After the release `translateY` is already on its way back, so the last held value decides.
+    if (!released) pullDistance.set(translateY);
+    else if (pullDistance.get() > CLOSE_PULL_DISTANCE) scheduleOnRN(closeViewer);
+  };
 
   function selectIndex(index: number) {
     setCurrentIndex(index);
@@ -39,9 +54,7 @@ export function PictureViewerScreen({ navigation, route }: ScreenProps<'PictureV
           windowSize={MOUNTED_PAGE_COUNT}
           tapOnEdgeToItem={false}
           onIndexChange={setCurrentIndex}
-          onSwipe={direction => {
-            if (direction === 'down') closeViewer();
-          }}
+          onVerticalPull={closeAfterPull}
         />
       </View>
       <ViewerHeader title={title} onClose={closeViewer} />

@@ -1,7 +1,7 @@
 import { parseNote, type NoteBlock } from '../../markdown';
 
 /** Together they bound what one row parses and mounts, whatever the size of its note. */
-const MAX_PREVIEW_LENGTH = 4_000;
+const MAX_PREVIEW_LENGTH = 2_000;
 const MAX_PREVIEW_BLOCK_COUNT = 60;
 
 interface NotePreview {
