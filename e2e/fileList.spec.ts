@@ -183,3 +183,15 @@ test('with Reduce Motion a finished list fades in without confetti', async ({ pa
   expect(await page.getByTestId('confetti').count()).toBe(0);
   await expect(page.getByText('All done here')).toBeVisible();
 });
+
+test('the last row can be dragged after a task was added at the top', async ({ page, vault }) => {
+  await openVault(page);
+  await changeSetting(page, 'radio', 'Top');
+  await openList(page, 'Errands');
+  await getAddField(page).pressSequentially('Pay rent\n');
+  await expect(page.getByTestId('toast')).toContainText('Task added');
+  await dragTo(getTaskRow(page, 'Buy milk'), getTaskRow(page, 'Call bank'), -10);
+  await expect
+    .poll(() => vault.readFile('Errands.md'))
+    .toBe(`${FRONTMATTER}- [ ] Pay rent\n- [ ] Buy milk\n- [ ] Call bank\n  Ask about the fee\n`);
+});

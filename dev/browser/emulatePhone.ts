@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import './phone.css';
+import { reportLayoutMoves } from './reportLayoutMoves';
 
 const LONG_PRESS_MS = 300;
 
@@ -31,6 +32,7 @@ function reportColumnWidth(): void {
 export function emulatePhone(): void {
   preventScrollAfterLongPress();
   reportColumnWidth();
+  reportLayoutMoves();
   // react-native-web always reports a screen reader, which lengthens toasts and delays dictation.
   AccessibilityInfo.isScreenReaderEnabled = () => Promise.resolve(false);
 }

@@ -35,7 +35,7 @@ export function resolveVaultPath(root: string, path: string): string {
   assertValidPath(path);
   let absolutePath = root;
   for (const segment of path.split('/')) {
-    absolutePath = join(absolutePath, segment);
+    absolutePath += `/${segment}`;
     if (fs.lstatSync(absolutePath, { throwIfNoEntry: false })?.isSymbolicLink()) {
       throw new FileSystemError('invalidPath', `${path} passes through a symbolic link`);
     }

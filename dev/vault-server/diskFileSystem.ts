@@ -25,6 +25,17 @@ import {
 
 const PAGE_SIZE = 500;
 
+/** The index of the first of `sortedPaths` that sorts after `path`, by binary search. */
+function findIndexAfter(sortedPaths: string[], path: string): number {
+  let [low, high] = [0, sortedPaths.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((sortedPaths[middle] ?? '') > path) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
 /**
  * The vault in `directory`, which counts as already picked. Every operation uses synchronous
  * calls, so no other operation of this process can run between a comparison and its write.
@@ -44,16 +55,17 @@ export function createDiskFileSystem(directory: string): VaultFileSystem {
   function listPage(cursor: string | null): FileListing {
     const walk = cursor === null ? walkDirectory(root) : null;
     if (walk) walkedPaths = walk.filePaths;
-    const remainingPaths = walkedPaths.filter(path => path > (cursor ?? ''));
-    const pagePaths = remainingPaths.slice(0, PAGE_SIZE);
+    const startIndex = cursor === null ? 0 : findIndexAfter(walkedPaths, cursor);
+    const endIndex = startIndex + PAGE_SIZE;
+    const pagePaths = walkedPaths.slice(startIndex, endIndex);
     const entries = pagePaths.flatMap((path): FileEntry[] => {
-      const stats = fs.lstatSync(join(root, path), { throwIfNoEntry: false });
+      const stats = fs.lstatSync(`${root}/${path}`, { throwIfNoEntry: false });
       return stats ? [{ path, ...toFileStat(stats), downloadStatus: 'downloaded' }] : [];
     });
     return {
       entries,
       unreadableDirectoryPaths: walk?.unreadableDirectoryPaths ?? [],
-      nextCursor: remainingPaths.length > PAGE_SIZE ? (pagePaths.at(-1) ?? null) : null,
+      nextCursor: endIndex < walkedPaths.length ? (pagePaths.at(-1) ?? null) : null,
     };
   }
 

@@ -67,9 +67,9 @@ export function diffFileIndexes(previousIndex: FileIndex, index: FileIndex): Fil
   const differences: FileIndexDifference[] = [];
   if (previousIndex === index) return differences;
   for (let shardIndex = 0; shardIndex < SHARD_COUNT; shardIndex++) {
+    if (previousIndex[shardIndex] === index[shardIndex]) continue;
     const previousShard = previousIndex[shardIndex] ?? [];
     const shard = index[shardIndex] ?? [];
-    if (previousShard === shard) continue;
     const unmatchedFiles = mapFilesById(previousShard.filter((file, i) => file !== shard[i]));
     for (const file of shard.filter((file, i) => file !== previousShard[i])) {
       const previousFile = unmatchedFiles.get(file.id);
