@@ -1,4 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
+import { emulateSheets } from './emulateSheets';
+import './header.css';
 import './phone.css';
 import { reportLayoutMoves } from './reportLayoutMoves';
 
@@ -33,6 +35,7 @@ export function emulatePhone(): void {
   preventScrollAfterLongPress();
   reportColumnWidth();
   reportLayoutMoves();
+  emulateSheets();
   // react-native-web always reports a screen reader, which lengthens toasts and delays dictation.
   AccessibilityInfo.isScreenReaderEnabled = () => Promise.resolve(false);
 }

@@ -27,7 +27,7 @@ export function ScreenLayout({ children }: PropsWithChildren) {
 export function SheetLayout({ children }: PropsWithChildren) {
   return (
     <ScreenLayout>
-      <View collapsable={false} style={styles.grabberSpacer} />
+      <View collapsable={false} testID="sheet-grabber" style={styles.grabberSpacer} />
       {children}
     </ScreenLayout>
   );
