@@ -1,4 +1,4 @@
-import type { RecentTicks } from '../components/task/taskRowsSlice';
+import type { RecentTicks } from '../taskRows/taskRowsSlice';
 import type { Task, VaultFile } from '../vault/types';
 
 export interface HeadingListRow {

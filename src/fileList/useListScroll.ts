@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { swipeDismissed } from '../components/task/taskRowsSlice';
+import { swipeDismissed } from '../taskRows/taskRowsSlice';
 import { useHeaderTitle } from '../hooks/useHeaderTitle';
 import { useToastClearance } from '../hooks/useScreenInsets';
 import { useAppDispatch, useAppStore } from '../store/hooks';

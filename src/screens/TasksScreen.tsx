@@ -5,7 +5,7 @@ import { AddTaskButton } from '../components/AddTaskButton';
 import { Confetti } from '../components/fileList/Confetti';
 import { TabScreen } from '../components/TabScreen';
 import { TaskRow } from '../components/task/TaskRow';
-import { swipeDismissed } from '../components/task/taskRowsSlice';
+import { swipeDismissed } from '../taskRows/taskRowsSlice';
 import { AnytimeToggle, GroupLabel } from '../components/tasksTab/GroupHeading';
 import { TasksEmptyState } from '../components/tasksTab/TasksEmptyState';
 import { TasksHeader } from '../components/tasksTab/TasksHeader';

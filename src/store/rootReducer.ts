@@ -2,7 +2,7 @@ import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 import { captureDraftSlice } from '../capture/captureDraftSlice';
 import { dictationSlice } from '../dictation/dictationSlice';
-import { taskRowsSlice } from '../components/task/taskRowsSlice';
+import { taskRowsSlice } from '../taskRows/taskRowsSlice';
 import { feedbackSlice } from '../feedback/feedbackSlice';
 import { listDraftsSlice } from '../fileList/listDraftsSlice';
 import { rewardSlice } from '../reward/rewardSlice';

@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { selectRecentTicks } from '../components/task/taskRowsSlice';
+import { selectRecentTicks } from '../taskRows/taskRowsSlice';
 import type { RootState } from '../store';
 import { isFileListed } from '../vault/fileFilter';
 import { findFile } from '../vault/fileIndex';

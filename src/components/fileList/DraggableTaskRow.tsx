@@ -5,7 +5,7 @@ import { moveTaskOneStep } from '../../fileList/reorderActions';
 import { useAppDispatch } from '../../store/hooks';
 import { createStylesHook, radii, shadows } from '../../theme';
 import { TaskRow, type TaskRowProps } from '../task/TaskRow';
-import { rowUsed } from '../task/taskRowsSlice';
+import { rowUsed } from '../../taskRows/taskRowsSlice';
 import { SubtaskCountBadge } from './SubtaskCountBadge';
 
 export const DraggableTaskRow = memo(function DraggableTaskRow(props: TaskRowProps) {

@@ -13,7 +13,7 @@ import { spacing, useTheme } from '../../theme';
 import type { VaultFile } from '../../vault/types';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
-import { selectRecentTicks } from '../task/taskRowsSlice';
+import { selectRecentTicks } from '../../taskRows/taskRowsSlice';
 import { AddTaskRow } from './AddTaskRow';
 import { AllDone } from './AllDone';
 import { FileTitle } from './FileTitle';

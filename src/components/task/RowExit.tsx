@@ -6,7 +6,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { EXIT_DURATION_MS } from './toggleRow';
+import { EXIT_DURATION_MS } from '../../taskRows/toggleRow';
 
 const SLIDE_DISTANCE = 72;
 const EXIT = { duration: EXIT_DURATION_MS, reduceMotion: ReduceMotion.Never };

@@ -9,7 +9,7 @@ import { createStylesHook, spacing, useTheme } from '../../theme';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { rowClosed, rowSwiped, swipeDismissed } from './taskRowsSlice';
+import { rowClosed, rowSwiped, swipeDismissed } from '../../taskRows/taskRowsSlice';
 import type { SwipeAction } from './useTaskActions';
 
 const ACTION_WIDTH = 70;

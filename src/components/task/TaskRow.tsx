@@ -11,9 +11,9 @@ import { StatusCircle } from '../StatusCircle';
 import { RowExit } from './RowExit';
 import { RowHighlight } from './RowHighlight';
 import { SwipeableRow } from './SwipeableRow';
-import { selectRecentTicks } from './taskRowsSlice';
+import { selectRecentTicks } from '../../taskRows/taskRowsSlice';
 import { TaskSummary } from './TaskSummary';
-import { toggleRow } from './toggleRow';
+import { toggleRow } from '../../taskRows/toggleRow';
 import { useTaskActions, type RowAction } from './useTaskActions';
 
 /** Deeper subtasks share this indentation, so that their text keeps a readable width. */

@@ -13,7 +13,7 @@ import { FlagChip } from '../FlagChip';
 import { FLAG_APPEARANCES } from '../flags';
 import { InlineMarkdown } from '../notes/InlineMarkdown';
 import { useOpenLink } from '../notes/useOpenLink';
-import { swipeDismissed } from './taskRowsSlice';
+import { swipeDismissed } from '../../taskRows/taskRowsSlice';
 import type { RowAction } from './useTaskActions';
 
 /** Keeps a row from flashing when a scroll starts on it. */

@@ -1,8 +1,8 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { toggleTask } from '../../reward/toggleTask';
-import type { AppThunk } from '../../store';
-import { selectFile, selectTask } from '../../vault/selectors';
-import type { Task } from '../../vault/types';
+import { toggleTask } from '../reward/toggleTask';
+import type { AppThunk } from '../store';
+import { selectFile, selectTask } from '../vault/selectors';
+import type { Task } from '../vault/types';
 import { rowUsed, selectRecentTicks, tickEnded, tickUpdated } from './taskRowsSlice';
 
 const EXIT_DELAY_MS = 1000;

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Task } from '../../vault/types';
+import type { Task } from '../vault/types';
 
 /** A completion whose row is still on screen, even where completed tasks are hidden. */
 export interface RecentTick {
