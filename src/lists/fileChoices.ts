@@ -3,11 +3,14 @@ import { foldText } from '../utils/foldText';
 import { getSkipReason, isFileListed } from '../vault/fileFilter';
 import { getAllFiles, type FileIndex } from '../vault/fileIndex';
 import type { VaultFile } from '../vault/types';
+import { findFilesWithAmbiguousTitle } from './ambiguousTitles';
 import { sortFilesByTitle } from './sortNaturally';
 
 export interface FileChoice {
   file: VaultFile;
   isListed: boolean;
+  /** Another file in its directory has the same title. */
+  isTitleAmbiguous: boolean;
   searchText: string;
 }
 
@@ -16,9 +19,11 @@ export function getFileChoices(index: FileIndex, filterMode: FilterMode): FileCh
   const writableFiles = getAllFiles(index).filter(
     file => file.status === 'ready' && getSkipReason(file, filterMode) === null,
   );
+  const ambiguousFiles = findFilesWithAmbiguousTitle(writableFiles);
   return sortFilesByTitle(writableFiles).map(file => ({
     file,
     isListed: isFileListed(file, filterMode),
+    isTitleAmbiguous: ambiguousFiles.has(file),
     searchText: foldText(`${file.title} ${file.id}`),
   }));
 }

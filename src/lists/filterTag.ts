@@ -8,7 +8,7 @@ export function parseFilterTag(input: string): FilterTagResult {
   const tag = input.trim().replace(/^#+/, '');
   if (tag === '') return { error: 'Type a tag, such as todo.' };
   if (/[\s,]/.test(tag)) return { error: 'Use one tag, without spaces or commas.' };
-  if (/[#[\]{}"']/.test(tag)) return { error: 'A tag can’t contain brackets, quotes or #.' };
+  if (/[#[\]{}"'‘’“”]/.test(tag)) return { error: 'A tag can’t contain brackets, quotes or #.' };
   if (tag.length > MAX_TAG_LENGTH) return { error: `Use at most ${MAX_TAG_LENGTH} characters.` };
   return { tag };
 }

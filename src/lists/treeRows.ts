@@ -1,4 +1,5 @@
 import type { VaultFile } from '../vault/types';
+import { findFilesWithAmbiguousTitle } from './ambiguousTitles';
 import type { DirectoryNode } from './directoryTree';
 import { sortFilesByTitle, sortNaturally } from './sortNaturally';
 
@@ -20,13 +21,13 @@ function getSortedDirectories(parent: DirectoryNode): DirectoryNode[] {
 }
 
 function getFileRows(parent: DirectoryNode, depth: number): NestedRow[] {
-  return sortFilesByTitle(parent.files).map((file, index, files) => ({
+  const ambiguousFiles = findFilesWithAmbiguousTitle(parent.files);
+  return sortFilesByTitle(parent.files).map(file => ({
     type: 'file',
     key: file.id,
     depth,
     file,
-    isTitleAmbiguous:
-      files[index - 1]?.title === file.title || files[index + 1]?.title === file.title,
+    isTitleAmbiguous: ambiguousFiles.has(file),
   }));
 }
 

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { FlatList, RefreshControl } from 'react-native';
+import { FlatList } from 'react-native';
 import { AddTaskButton } from '../components/AddTaskButton';
 import { ListsEmptyState } from '../components/lists/ListsEmptyState';
 import { ListsHeader } from '../components/lists/ListsHeader';
@@ -11,9 +11,11 @@ import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { useScrollContentStyle } from '../hooks/useScreenInsets';
 import { selectVaultOverview } from '../lists/selectors';
 import { getTreeRows, type TreeRow } from '../lists/treeRows';
-import { useRescan } from '../lists/useRescan';
+import { useRescanControl } from '../lists/useRescan';
 import { useAppSelector } from '../store/hooks';
-import { useTheme } from '../theme';
+
+/** In viewport heights. The default of 21 mounts some 300 rows, each with an animated ring. */
+const WINDOW_SIZE = 9;
 
 export function ListsScreen() {
   const directoryId = useAppSelector(state => state.vault.directory?.id);
@@ -22,10 +24,9 @@ export function ListsScreen() {
 }
 
 function VaultTree() {
-  const { colors } = useTheme();
   const { tree, skippedItems, filesWithTasksCount } = useFocusedSelector(selectVaultOverview);
   const [expandedPaths, setExpandedPaths] = useState<ReadonlySet<string>>(new Set());
-  const { isRescanning, rescanVault } = useRescan();
+  const rescanControl = useRescanControl();
   const rows = getTreeRows(tree, expandedPaths);
   const hasRows = rows.length > 0;
   const contentStyle = useScrollContentStyle({ hasFloatingButton: hasRows });
@@ -48,14 +49,9 @@ function VaultTree() {
         data={rows}
         renderItem={({ item }) => <TreeRowItem row={item} onToggleDirectory={toggleDirectory} />}
         initialNumToRender={14}
+        windowSize={WINDOW_SIZE}
         contentContainerStyle={contentStyle}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRescanning}
-            onRefresh={rescanVault}
-            tintColor={colors.textMuted}
-          />
-        }
+        refreshControl={rescanControl}
         ListHeaderComponent={<ListsHeader hasRows={hasRows} openCount={tree.openCount} />}
         ListEmptyComponent={<ListsEmptyState filesWithTasksCount={filesWithTasksCount} />}
         ListFooterComponent={

@@ -1,7 +1,7 @@
 import { FlatList, View } from 'react-native';
-import { Button } from '../components/Button';
 import { CardItem } from '../components/Card';
 import { EmptyState } from '../components/EmptyState';
+import { RescanButton } from '../components/RescanButton';
 import { Row } from '../components/Row';
 import { ScreenFooter } from '../components/ScreenFooter';
 import { ScreenTitle } from '../components/ScreenTitle';
@@ -10,14 +10,12 @@ import { useScrollContentStyle } from '../hooks/useScreenInsets';
 import { selectVaultOverview } from '../lists/selectors';
 import { getSkipMessage } from '../lists/skipReasons';
 import { sortNaturally } from '../lists/sortNaturally';
-import { useRescan } from '../lists/useRescan';
 import { useAppSelector } from '../store/hooks';
 
 const TITLE = 'Skipped files';
 
 export function SkippedFilesScreen() {
   const { skippedItems } = useAppSelector(selectVaultOverview);
-  const { isRescanning, rescanVault } = useRescan();
   const { onScroll } = useHeaderTitle(TITLE);
   const contentStyle = useScrollContentStyle();
   const items = sortNaturally(
@@ -61,13 +59,7 @@ export function SkippedFilesScreen() {
       />
       {hasItems && (
         <ScreenFooter>
-          <Button
-            variant="tonal"
-            label="Rescan"
-            hint="Tries these files again"
-            isBusy={isRescanning}
-            onPress={rescanVault}
-          />
+          <RescanButton />
         </ScreenFooter>
       )}
     </>

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
-import { FlatList, RefreshControl, type ListRenderItemInfo } from 'react-native';
+import { FlatList, type ListRenderItemInfo } from 'react-native';
 import { AddTaskButton } from '../components/AddTaskButton';
 import { Confetti } from '../components/fileList/Confetti';
 import { TabScreen } from '../components/TabScreen';
@@ -10,14 +10,13 @@ import { AnytimeToggle, GroupLabel } from '../components/tasksTab/GroupHeading';
 import { TasksEmptyState } from '../components/tasksTab/TasksEmptyState';
 import { TasksHeader } from '../components/tasksTab/TasksHeader';
 import { useScrollContentStyle } from '../hooks/useScreenInsets';
-import { useRescan } from '../lists/useRescan';
+import { useRescanControl } from '../lists/useRescan';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import type { TabRow } from '../tasks/tabRows';
 import { useTabRows } from '../tasks/useTabRows';
-import { useTheme } from '../theme';
 
 /** In viewport heights. Task rows are costly to mount, and a keystroke can replace all of them. */
-const WINDOW_SIZE = 7;
+const WINDOW_SIZE = 5;
 
 export function TasksScreen() {
   const directoryId = useAppSelector(state => state.vault.directory?.id);
@@ -27,9 +26,8 @@ export function TasksScreen() {
 
 function OpenTaskList() {
   const dispatch = useAppDispatch();
-  const { colors } = useTheme();
   const tab = useTabRows();
-  const { isRescanning, rescanVault } = useRescan();
+  const rescanControl = useRescanControl();
   const contentStyle = useScrollContentStyle({ hasFloatingButton: true });
   const listRef = useRef<FlatList<TabRow>>(null);
   useScrollToTop(listRef);
@@ -43,6 +41,7 @@ function OpenTaskList() {
           isFirst={row.isFirst}
           isLast={row.isLast}
           isHiddenWhenDone
+          isTodayChipHidden
         />
       );
     }
@@ -71,13 +70,7 @@ function OpenTaskList() {
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRescanning}
-            onRefresh={rescanVault}
-            tintColor={colors.textMuted}
-          />
-        }
+        refreshControl={rescanControl}
         ListHeaderComponent={
           <TasksHeader
             todayCount={tab.todayCount}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { useAppSelector } from '../store/hooks';
 import { getSearchWords } from './search';
@@ -27,7 +27,8 @@ export function useTabRows() {
   // Once it is open it stays open, so that giving one task a date does not hide all the others.
   if (anytimeState === 'automatic' && isAnytimeExpanded && hasScanned) setAnytimeState('expanded');
 
-  const searchWords = getSearchWords(query);
+  // The field shows each keystroke at once; the rows follow in a render that the next one interrupts.
+  const searchWords = getSearchWords(useDeferredValue(query));
   const isSearching = searchWords.length > 0;
   const isAnytimeCollapsed = !isAnytimeExpanded && !isSearching;
   const { rows, hasMoreTasks } = getTabRows(source, {

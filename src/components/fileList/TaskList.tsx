@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useRef } from 'react';
-import { RefreshControl, StyleSheet, View, type TextInputInstance } from 'react-native';
+import { StyleSheet, View, type TextInputInstance } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import { buildListRows, type ListRow } from '../../fileList/listRows';
 import { useListScroll } from '../../fileList/useListScroll';
 import { useRowDrag } from '../../fileList/useRowDrag';
 import { useTaskHighlight } from '../../fileList/useTaskHighlight';
 import { useKeyboardOverlap, useScrollContentStyle } from '../../hooks/useScreenInsets';
-import { useRescan } from '../../lists/useRescan';
+import { useRescanControl } from '../../lists/useRescan';
 import { useAppSelector } from '../../store/hooks';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import type { VaultFile } from '../../vault/types';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
@@ -31,12 +31,11 @@ interface TaskListProps {
 export function TaskList({ file, highlightTaskId }: TaskListProps) {
   const { id: fileId, title, openCount } = file;
   const totalCount = file.tasks.length;
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const showCompleted = useAppSelector(state => state.settings.showCompleted);
   const isAddRowAtTop = useAppSelector(state => state.settings.placement === 'top');
   const recentTicks = useAppSelector(selectRecentTicks);
-  const { isRescanning, rescanVault } = useRescan();
+  const rescanControl = useRescanControl();
   const keyboardOverlap = useKeyboardOverlap();
   const contentStyle = useScrollContentStyle();
   const inputRef = useRef<TextInputInstance>(null);
@@ -102,13 +101,7 @@ export function TaskList({ file, highlightTaskId }: TaskListProps) {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={contentStyle}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRescanning}
-            onRefresh={rescanVault}
-            tintColor={colors.textMuted}
-          />
-        }
+        refreshControl={rescanControl}
         ListHeaderComponent={
           <View onLayout={event => scroller.setHeaderHeight(event.nativeEvent.layout.height)}>
             <FileTitle

@@ -3,13 +3,13 @@ import { ScrollView } from 'react-native';
 import { useHeaderTitle } from '../../hooks/useHeaderTitle';
 import { useScrollContentStyle } from '../../hooks/useScreenInsets';
 import { getSkipMessage } from '../../lists/skipReasons';
-import { useRescan } from '../../lists/useRescan';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { downloadFile } from '../../vault/access';
 import { getSkipReason } from '../../vault/fileFilter';
 import { selectFile, selectFileTitle } from '../../vault/selectors';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
+import { RescanButton } from '../RescanButton';
 import { FileTitle } from './FileTitle';
 import { UnsentDraftNotice } from './UnsentDraftNotice';
 
@@ -93,18 +93,5 @@ function UnavailableState({ fileId }: { fileId: string }) {
       />
       <RescanButton />
     </EmptyState>
-  );
-}
-
-function RescanButton() {
-  const { isRescanning, rescanVault } = useRescan();
-  return (
-    <Button
-      variant="tonal"
-      label="Rescan"
-      hint="Reads your folder again"
-      isBusy={isRescanning}
-      onPress={rescanVault}
-    />
   );
 }

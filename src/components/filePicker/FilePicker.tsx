@@ -1,14 +1,16 @@
-import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useDeferredValue, useState } from 'react';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { useScrollContentStyle } from '../../hooks/useScreenInsets';
-import { getFileChoices, searchFileChoices, type FileChoice } from '../../lists/fileChoices';
+import { searchFileChoices, type FileChoice } from '../../lists/fileChoices';
 import { formatDirectoryPath } from '../../lists/formatDirectoryPath';
-import { useAppSelector, useAppStore } from '../../store/hooks';
+import { useFileChoices } from '../../lists/useFileChoices';
+import { useAppSelector } from '../../store/hooks';
 import { sizes, spacing } from '../../theme';
-import { selectFileIndex } from '../../vault/selectors';
+import { getFileName } from '../../vault/paths';
 import { Card, CardItem } from '../Card';
 import { EmptyState } from '../EmptyState';
 import type { IconName } from '../icons';
+import { NoSearchResults } from '../NoSearchResults';
 import { ChoiceRow } from '../Row';
 import { SearchField } from '../SearchField';
 import { SectionLabel } from '../SectionLabel';
@@ -31,21 +33,8 @@ interface FilePickerProps {
   leadingChoice?: LeadingChoice & { onSelect: () => void };
 }
 
-/** Rereads the index only when a scan completes, so that a write does not sort the vault again. */
-function useFileChoices(): FileChoice[] {
-  const store = useAppStore();
-  const lastScanAt = useAppSelector(state => state.vault.lastScanAt);
-  const readChoices = () => {
-    const state = store.getState();
-    return {
-      lastScanAt,
-      choices: getFileChoices(selectFileIndex(state), state.settings.filterMode),
-    };
-  };
-  const [snapshot, setSnapshot] = useState(readChoices);
-  if (snapshot.lastScanAt !== lastScanAt) setSnapshot(readChoices());
-  return snapshot.choices;
-}
+/** In viewport heights. A keystroke can replace every mounted row. */
+const WINDOW_SIZE = 5;
 
 export function FilePicker({
   onSelect,
@@ -57,10 +46,11 @@ export function FilePicker({
   const [query, setQuery] = useState('');
   const rootName = useAppSelector(state => state.vault.directory?.name ?? '');
   const contentStyle = useScrollContentStyle();
-  const isSearching = query.trim() !== '';
+  const deferredQuery = useDeferredValue(query);
+  const isSearching = deferredQuery.trim() !== '';
 
   const visibleLeadingChoice = isSearching ? undefined : leadingChoice;
-  const matches = searchFileChoices(useFileChoices(), query).filter(
+  const matches = searchFileChoices(useFileChoices(), deferredQuery).filter(
     ({ file }) => file.id !== excludedFileId && file.id !== visibleLeadingChoice?.fileId,
   );
   const listedChoices = matches.filter(choice => choice.isListed);
@@ -68,7 +58,9 @@ export function FilePicker({
   const choices = [...listedChoices, ...hiddenChoices];
   const firstHiddenIndex = listedChoices.length;
 
-  function renderChoice({ item: { file }, index }: { item: FileChoice; index: number }) {
+  function renderChoice({ item, index }: ListRenderItemInfo<FileChoice>) {
+    const { file, isTitleAmbiguous } = item;
+    const directory = formatDirectoryPath(file.directoryPath, rootName);
     return (
       <>
         {index === firstHiddenIndex && <SectionLabel>Not shown in Lists</SectionLabel>}
@@ -79,7 +71,7 @@ export function FilePicker({
           <ChoiceRow
             icon="file"
             title={file.title}
-            subtitle={formatDirectoryPath(file.directoryPath, rootName)}
+            subtitle={isTitleAmbiguous ? `${directory} › ${getFileName(file.id)}` : directory}
             hint="Chooses this file"
             isSelected={file.id === selectedFileId}
             onPress={() => onSelect(file.id)}
@@ -102,11 +94,7 @@ export function FilePicker({
     </Card>
   );
   const emptyState = isSearching ? (
-    <EmptyState
-      icon="search"
-      title="No files found"
-      message="Try part of a title or a folder’s name."
-    />
+    <NoSearchResults title="No files found" message="Try part of a title or a folder’s name." />
   ) : (
     <EmptyState
       icon="files"
@@ -124,7 +112,8 @@ export function FilePicker({
         data={choices}
         keyExtractor={({ file }) => file.id}
         renderItem={renderChoice}
-        initialNumToRender={14}
+        initialNumToRender={12}
+        windowSize={WINDOW_SIZE}
         ListHeaderComponent={leadingCard}
         ListEmptyComponent={leadingCard ? undefined : emptyState}
         contentContainerStyle={contentStyle}

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useRescan } from '../../lists/useRescan';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { settingsChanged } from '../../store/settingsSlice';
 import { spacing } from '../../theme';
@@ -8,6 +7,7 @@ import { formatCount } from '../../utils/formatCount';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
+import { RescanButton } from '../RescanButton';
 
 const NO_MATCH_TITLE = 'No files with tasks\nmatch your filter';
 
@@ -81,7 +81,6 @@ export function ListsEmptyState({ filesWithTasksCount }: { filesWithTasksCount: 
 
 function SecondaryActions() {
   const navigation = useNavigation();
-  const { isRescanning, rescanVault } = useRescan();
   return (
     <View style={styles.actions}>
       <Button
@@ -91,14 +90,7 @@ function SecondaryActions() {
         onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
         style={styles.action}
       />
-      <Button
-        variant="tonal"
-        label="Rescan"
-        hint="Reads your folder again"
-        isBusy={isRescanning}
-        onPress={rescanVault}
-        style={styles.action}
-      />
+      <RescanButton style={styles.action} />
     </View>
   );
 }

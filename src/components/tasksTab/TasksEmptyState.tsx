@@ -5,27 +5,19 @@ import { selectVaultOverview } from '../../lists/selectors';
 import { selectCompletedCount } from '../../reward/rewardSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsTaskOrderComplete } from '../../tasks/selectors';
-import { spacing } from '../../theme';
 import { EmptyState } from '../EmptyState';
 import { AllDone } from '../fileList/AllDone';
 import { ListsEmptyState } from '../lists/ListsEmptyState';
+import { NoSearchResults } from '../NoSearchResults';
 
 /** The Tasks tab without a row. */
 export function TasksEmptyState({ isSearching }: { isSearching: boolean }) {
-  return isSearching ? <NoSearchResults /> : <NoOpenTasks />;
-}
-
-function NoSearchResults() {
+  if (!isSearching) return <NoOpenTasks />;
   return (
-    // It does not grow, so it stays near the search field and above the keyboard.
-    <View style={styles.noResults}>
-      <EmptyState
-        icon="search"
-        tone="neutral"
-        title="No open task matches"
-        message="Try fewer words. Search looks in tasks, their notes and list names."
-      />
-    </View>
+    <NoSearchResults
+      title="No open task matches"
+      message="Try fewer words. Search looks in tasks, their notes and list names."
+    />
   );
 }
 
@@ -61,7 +53,4 @@ function NoOpenTasks() {
   );
 }
 
-const styles = StyleSheet.create({
-  noResults: { paddingTop: spacing.lg },
-  allDone: { flexGrow: 1, justifyContent: 'center' },
-});
+const styles = StyleSheet.create({ allDone: { flexGrow: 1, justifyContent: 'center' } });

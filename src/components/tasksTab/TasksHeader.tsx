@@ -1,13 +1,11 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useRescan } from '../../lists/useRescan';
 import { selectCompletedCount } from '../../reward/rewardSlice';
 import { useAppSelector } from '../../store/hooks';
-import { spacing } from '../../theme';
+import { ScanFailedNotice } from '../lists/ScanFailedNotice';
 import { ScanProgressBar } from '../lists/ScanProgressBar';
-import { Notice } from '../Notice';
 import { ProgressRing } from '../ProgressRing';
 import { SearchField } from '../SearchField';
 import { TabScreenTitle } from '../TabScreen';
@@ -21,10 +19,8 @@ interface TasksHeaderProps {
 }
 
 export function TasksHeader({ todayCount, hasRows, query, onChangeQuery }: TasksHeaderProps) {
-  const { rescanVault } = useRescan();
   const currentDate = useCurrentDate();
   const doneCount = useAppSelector(state => selectCompletedCount(state, currentDate));
-  const hasScanFailed = useAppSelector(state => state.vault.scanStatus === 'failed');
   const totalCount = doneCount + todayCount;
   return (
     <View>
@@ -34,20 +30,10 @@ export function TasksHeader({ todayCount, hasRows, query, onChangeQuery }: Tasks
         accessory={totalCount > 0 && <ProgressRing doneCount={doneCount} totalCount={totalCount} />}
       />
       <ScanProgressBar />
-      {hasScanFailed && hasRows && (
-        <Notice
-          icon="warning"
-          title="Your folder couldn’t be read"
-          message="These tasks may be out of date."
-          action={{ label: 'Try again', hint: 'Reads your folder again', onPress: rescanVault }}
-          style={styles.notice}
-        />
-      )}
+      {hasRows && <ScanFailedNotice subject="tasks" />}
       {(hasRows || query !== '') && (
         <SearchField placeholder="Search all tasks" value={query} onChangeText={onChangeQuery} />
       )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ notice: { marginBottom: spacing.md } });
