@@ -11,6 +11,7 @@ import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { CurrentDateProvider } from './src/hooks/useCurrentDate';
 import { useToastLifecycle } from './src/hooks/useToastLifecycle';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { useLinkNavigation } from './src/navigation/useLinkNavigation';
 import type { Services } from './src/services';
 import { ServicesContext, useServices } from './src/services/ServicesContext';
 import { createAppStore } from './src/store';
@@ -57,6 +58,8 @@ function RehydratedApp({ appStore }: { appStore: ReturnType<typeof createAppStor
   useEffect(() => startBackgroundWork(appStore, services), [appStore, services]);
   useEffect(() => hideSplashScreen(), []);
   useToastLifecycle();
+  // Outside the boundary, so that "Try again" does not reopen the launch link's screen.
+  useLinkNavigation();
   return (
     <ErrorBoundary>
       <RootNavigator />

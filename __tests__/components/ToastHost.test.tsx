@@ -24,7 +24,9 @@ afterEach(() => jest.useRealTimers());
 
 test('a toast is announced to VoiceOver', async () => {
   await showToast();
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(MESSAGE);
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(MESSAGE, {
+    queue: true,
+  });
 });
 
 test('a toast moves into a sheet that opens over its screen', async () => {

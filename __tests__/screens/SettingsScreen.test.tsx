@@ -83,6 +83,13 @@ describe('filter tag', () => {
     expect(screen.getByText('Tagged later')).toBeOnTheScreen();
   });
 
+  test('turning the filter off while the field has the focus saves the tag', async () => {
+    await typeTag('later', { skipBlur: true });
+    await press('radio', /^Any file with tasks/);
+    await press('radio', /^Files with a tag/);
+    expect(screen.getByLabelText('Tag')).toHaveDisplayValue('later');
+  });
+
   test('an invalid tag shows its error', async () => {
     await typeTag('to do');
     expect(screen.getByRole('alert')).toHaveTextContent(/without spaces/);
@@ -134,6 +141,18 @@ describe('file settings', () => {
       'Café, Home',
       'Website, work',
       'Someday, Notes',
+    ]);
+  });
+
+  test('the picker names the files that share a title and a directory', async () => {
+    const content = `${TAGGED}\n# Plan\n`;
+    await renderAppWithVault({ files: { 'a.md': content, 'b.md': content, 'work/c.md': content } });
+    await press('tab', 'Settings');
+    await press('button', /^Widget shows/);
+    expect(getChoiceLabels().slice(1)).toEqual([
+      'Plan, Notes › a.md',
+      'Plan, Notes › b.md',
+      'Plan, work',
     ]);
   });
 

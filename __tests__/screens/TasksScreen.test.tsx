@@ -29,6 +29,11 @@ describe('groups', () => {
     expect(getTaskRow('Call bank')).toHaveAccessibleName('Call bank, Since Friday, Home');
   });
 
+  test('a row that is due today does not repeat its heading', async () => {
+    await renderTasksTab({ 'Home.md': '- [ ] Call bank 📅 2027-01-11\n' });
+    expect(screen.getAllByText('Today')).toHaveLength(1);
+  });
+
   test('Anytime expands on a press', async () => {
     await renderTasksTab(BODIES);
     await pressButton('Anytime, 1 task');
@@ -144,6 +149,15 @@ describe('search', () => {
     await renderTasksTab(BODIES);
     await searchTasks(query);
     expect(getTaskTexts()).toEqual(expectedTexts);
+  });
+
+  test.each([
+    ['curly', "Mum's gift", 'mum’s'],
+    ['straight', 'Mum’s gift', "mum's"],
+  ])('a %s apostrophe finds the other kind', async (_, text, query) => {
+    await renderTasksTab({ 'a.md': `- [ ] ${text}\n` });
+    await searchTasks(query);
+    expect(getTaskTexts()).toEqual([text]);
   });
 
   test('finds a task beyond the first page', async () => {

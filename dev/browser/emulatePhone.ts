@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import { emulateSheets } from './emulateSheets';
+import { emulateSubmitBehavior } from './emulateSubmitBehavior';
 import './header.css';
 import './phone.css';
 import { reportLayoutMoves } from './reportLayoutMoves';
@@ -36,6 +37,9 @@ export function emulatePhone(): void {
   reportColumnWidth();
   reportLayoutMoves();
   emulateSheets();
+  emulateSubmitBehavior();
   // react-native-web always reports a screen reader, which lengthens toasts and delays dictation.
   AccessibilityInfo.isScreenReaderEnabled = () => Promise.resolve(false);
+  // react-native-web does not define this method.
+  AccessibilityInfo.announceForAccessibilityWithOptions = () => undefined;
 }

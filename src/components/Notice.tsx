@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, sizes, spacing, useTheme, type ToneName } from '../theme';
+import { announceMessage } from '../utils/announceMessage';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -27,7 +28,7 @@ export function Notice({
   const { background, foreground } = useTheme().tones[tone];
   const textColor = { color: foreground };
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility([title, message].filter(Boolean).join('. '));
+    announceMessage([title, message].filter(Boolean).join('. '));
   }, [title, message]);
 
   return (

@@ -1,8 +1,6 @@
-import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
 import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
 import { useServices } from '../services/ServicesContext';
-import { getCurrentDate } from '../utils/dates';
+import { getCurrentDate, getNextMidnight } from '../utils/dates';
 
 const CurrentDateContext = createContext<string | null>(null);
 
@@ -13,8 +11,7 @@ export function CurrentDateProvider({ children }: PropsWithChildren) {
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     function scheduleRollover() {
-      const midnight = startOfDay(addDays(new Date(), 1));
-      timer = setTimeout(refreshDate, midnight.getTime() - Date.now());
+      timer = setTimeout(refreshDate, getNextMidnight() - Date.now());
     }
     function refreshDate() {
       clearTimeout(timer);

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { toastDismissed, type Toast } from '../store/toastSlice';
+import { announceMessage } from '../utils/announceMessage';
 
 const DURATION_MS = 5_000;
 const ERROR_DURATION_MS = 8_000;
@@ -21,7 +22,7 @@ export function useToastLifecycle(): void {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announceMessage(toast.message);
     let timer: ReturnType<typeof setTimeout> | undefined;
     let isCurrent = true;
     void AccessibilityInfo.isScreenReaderEnabled().then(isEnabled => {

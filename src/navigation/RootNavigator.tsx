@@ -30,14 +30,12 @@ import {
 } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
-import { useLinkNavigation } from './useLinkNavigation';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator() {
   const theme = useTheme();
   const hasVaultAccess = useAppSelector(selectHasVaultAccess);
-  useLinkNavigation();
   return (
     <NavigationContainer ref={navigationRef} theme={getNavigationTheme(theme)}>
       <Stack.Navigator
@@ -61,7 +59,11 @@ export function RootNavigator() {
               layout={({ children }) => children}
             />
             <Stack.Screen name="FileList" component={FileListScreen} options={pushOptions} />
-            <Stack.Screen name="FlagPicker" component={FlagPickerScreen} options={sheetOptions} />
+            <Stack.Screen
+              name="FlagPicker"
+              component={FlagPickerScreen}
+              options={{ ...sheetOptions, sheetAllowedDetents: [0.44, 1] }}
+            />
             <Stack.Screen
               name="SkippedFiles"
               component={SkippedFilesScreen}

@@ -20,7 +20,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const reportLayout = use(TabBarLayoutCallbackContext);
   return (
     <View
-      role="tablist"
+      // iOS has no trait for the roles "tab" and "tablist". With this one, VoiceOver says "tab, 1 of 3".
+      accessibilityRole="tabbar"
       onLayout={event => reportLayout?.(event.nativeEvent.layout)}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
     >

@@ -48,6 +48,8 @@ export const fullScreenOptions: NativeStackNavigationOptions = {
   presentation: 'fullScreenModal',
   animation: 'fade',
   headerShown: false,
+  // A presented screen controls the status bar itself, so React Native's StatusBar has no effect on it.
+  statusBarStyle: 'light',
 };
 
 export const sheetOptions: NativeStackNavigationOptions = {

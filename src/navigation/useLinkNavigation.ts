@@ -35,7 +35,7 @@ function navigateToUrl(url: string | null) {
   }
 }
 
-/** Opens the screen of a widget or calendar link. Call it where the navigation container renders. */
+/** Opens the screen of a widget or calendar link. Call it in an ancestor of the navigation container. */
 export function useLinkNavigation(): void {
   const { links } = useServices();
   useEffect(() => {

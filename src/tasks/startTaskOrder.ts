@@ -1,11 +1,9 @@
-import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
 import type { Services } from '../services';
 import type { Unsubscribe } from '../services/subscription';
 import type { AppStore } from '../store';
 import { observeState } from '../store/observeState';
 import { createCoalescedJob } from '../utils/createCoalescedJob';
-import { getCurrentDate } from '../utils/dates';
+import { getCurrentDate, getNextMidnight } from '../utils/dates';
 import { selectFileIndex } from '../vault/selectors';
 import { selectTaskOrder } from './selectors';
 import { updateTaskOrder } from './taskOrder';
@@ -15,7 +13,7 @@ import { taskOrderUpdated } from './taskOrderReducer';
 export function startTaskOrder(store: AppStore, { lifecycle }: Services): Unsubscribe {
   const job = createCoalescedJob(async () => {
     const state = store.getState();
-    const nextMidnight = startOfDay(addDays(new Date(), 1));
+    const nextMidnight = getNextMidnight();
     const previousOrder = selectTaskOrder(state);
     const order = await updateTaskOrder(previousOrder, {
       index: selectFileIndex(state),
@@ -24,7 +22,7 @@ export function startTaskOrder(store: AppStore, { lifecycle }: Services): Unsubs
     });
     const isSameDirectory = store.getState().vault.directory?.id === state.vault.directory?.id;
     if (isSameDirectory && order !== previousOrder) store.dispatch(taskOrderUpdated(order));
-    job.requestAfter(nextMidnight.getTime() - Date.now());
+    job.requestAfter(nextMidnight - Date.now());
   });
 
   const subscriptions = [

@@ -1,11 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { View } from 'react-native';
 import { parseFilterTag } from '../../lists/filterTag';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { settingsChanged } from '../../store/settingsSlice';
 import { createStylesHook, radii, sizes, spacing, useTheme } from '../../theme';
+import { announceMessage } from '../../utils/announceMessage';
 import { AppText } from '../AppText';
 import { AppTextInput } from '../AppTextInput';
 import { Card } from '../Card';
@@ -28,16 +29,17 @@ export function FilterTagField() {
   }
 
   // A field that unmounts while it has the focus gets no blur event.
-  useEffect(() => navigation.addListener('beforeRemove', saveTag));
+  const saveTagOnUnmount = useEffectEvent(saveTag);
+  useEffect(() => () => saveTagOnUnmount(), []);
 
   useEffect(() => {
-    if (error !== undefined) AccessibilityInfo.announceForAccessibility(error);
+    if (error !== undefined) announceMessage(error);
   }, [error]);
 
   usePreventRemove(error !== undefined && input.trim() !== '', ({ data }) => {
     void dialogs
       .requestConfirmation({
-        title: `Keep the tag “${savedTag}”?`,
+        title: 'Discard this tag?',
         message: error,
         confirmLabel: 'Discard changes',
         cancelLabel: 'Keep editing',
