@@ -19,6 +19,7 @@ test.each([
   'Run `deploy tomorrow`',
   'Pay rent 📅 2027-02-01',
   'Tidy up #today',
+  '-5 degrees: cover the roses',
 ])('keeps the typed text %j as it is', text => {
   expect(getTaskDrafts(createTypedInput(text))).toEqual([{ text, dueDate: null, flag: 'none' }]);
 });
@@ -36,6 +37,10 @@ test('keeps the capital of typed text that begins with a date', () => {
 test('makes a task of each pasted line', () => {
   const drafts = getTaskDrafts(createTypedInput('Milk\r\n\r\nBread\r\n'));
   expect(drafts.map(({ text }) => text)).toEqual(['Milk', 'Bread']);
+});
+
+test.each(['- Milk', '  * Milk', '• Milk', '- [ ] Milk'])('drops the list marker of %j', text => {
+  expect(getTaskDrafts(createTypedInput(text))[0].text).toBe('Milk');
 });
 
 test('keeps a literal phrase as words in its own task only', () => {

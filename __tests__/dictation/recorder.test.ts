@@ -55,6 +55,16 @@ test('a start that is never confirmed fails after the timeout', async () => {
   expect(recording.onError).toHaveBeenCalledWith('recognitionFailed');
 });
 
+test('an error that answers a stop is not reported', async () => {
+  const { speech, startRecording } = createTestRecorder({ hasManualLifecycle: true });
+  const recording = startRecording();
+  await jest.advanceTimersByTimeAsync(0);
+  const stopped = recording.stop();
+  speech.emitError('recognitionFailed');
+  await stopped;
+  expect(recording.onError).not.toHaveBeenCalled();
+});
+
 test('background noise does not postpone the silence timeout', async () => {
   const script = Array.from({ length: 20 }, () => ({ delayMs: 1000, level: 0.8 }));
   const { speech, startRecording } = createTestRecorder({ script });

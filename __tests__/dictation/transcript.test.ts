@@ -87,6 +87,83 @@ test.each([
     [ended('Buy milk.'), partial('And tea')],
     'Buy milk and tea',
   ],
+  [
+    'replaces a long number that becomes digits',
+    [partial('Pay two hundred and fifty dollars'), partial('Pay $250')],
+    'Pay $250',
+  ],
+  [
+    'replaces a number that becomes digits after a pause',
+    [partial('Buy two'), partial('Buy 2 lemons', { receivedAt: 2000 })],
+    'Buy 2 lemons',
+  ],
+  ['replaces a number that grows', [partial('Pay 20'), partial('Pay 25')], 'Pay 25'],
+  [
+    'replaces words that are revised after a pause',
+    [partial('By oat milk'), partial('Buy oat milk and', { receivedAt: 2000 })],
+    'Buy oat milk and',
+  ],
+  [
+    'ignores a partial result that falls back to the first word',
+    [partial('Call the dentist about'), partial('Call'), partial('Call the dentist about Jo')],
+    'Call the dentist about Jo',
+  ],
+  [
+    'appends a restart after a pause in which only the punctuation changed',
+    [
+      partial('Buy oat milk'),
+      partial('Buy oat milk.', { receivedAt: 1500 }),
+      partial('Buy', { receivedAt: 2000 }),
+      partial('Buy tea', { receivedAt: 2200 }),
+    ],
+    'Buy oat milk. Buy tea',
+  ],
+  [
+    'replaces a partial result whose timestamp was a placeholder',
+    [
+      partial('Buy milk', { firstSegmentTimestamp: 0.01 }),
+      ended('Buy milk.', { firstSegmentTimestamp: 2 }),
+    ],
+    'Buy milk.',
+  ],
+  [
+    'appends one word that is said twice',
+    [
+      ended('Stretch.', { firstSegmentTimestamp: 1 }),
+      partial('Stretch'),
+      ended('Stretch.', { firstSegmentTimestamp: 4 }),
+    ],
+    'Stretch. Stretch.',
+  ],
+  [
+    'appends a restart that seemed to extend the earlier utterance',
+    [
+      ended('Milk.', { firstSegmentTimestamp: 1 }),
+      partial('Milk chocolate'),
+      ended('Milk chocolate.', { firstSegmentTimestamp: 4 }),
+    ],
+    'Milk. Milk chocolate.',
+  ],
+  [
+    'takes a cumulative final result that revises both utterances once',
+    [ended('By oat milk.'), partial('Call Jo to morrow'), final('Buy oat milk. Call Jo tomorrow.')],
+    'Buy oat milk. Call Jo tomorrow.',
+  ],
+  [
+    'keeps a short utterance before a long one that begins with the same word',
+    [
+      ended('Buy milk.'),
+      partial('Buy'),
+      partial('Buy bread for the kids on the way home'),
+      ended('Buy bread for the kids on the way home from work.'),
+    ],
+    'Buy milk. Buy bread for the kids on the way home from work.',
+  ],
+  [
+    'ignores a final result that has only the last words',
+    [partial('Buy milk and call Jo'), final('Call Jo')],
+    'Buy milk and call Jo',
+  ],
   ['ignores a repeated result', [ended('Buy milk.'), final('Buy milk.')], 'Buy milk.'],
   ['ignores an empty final result', [partial('Buy milk'), final('')], 'Buy milk'],
   ['joins Japanese without a space', [ended('牛乳を買う'), partial('明日')], '牛乳を買う明日'],

@@ -23,10 +23,11 @@ export interface Segment {
 }
 
 const COMMAND = /(?<nextTask>next task(?: is(?: to)?\b)?)|scratch that/gi;
-const NEXT_TASK_NOUN_FOLLOWER = /^\s+(?:for|of|list|button)\b/i;
-const NEXT_TASK_NOUN_LEADER = /\b(?:to|for|on|of|about|very)\s+$/i;
+const NEXT_TASK_NOUN_FOLLOWER = /^\s+(?:for|of|with|button)\b/i;
+const NEXT_TASK_NOUN_LEADER =
+  /\b(?:to|for|of|about|very|(?:work|focus|start|decide|agree)\w* on)\s+$/i;
 const SCRATCH_PROSE_LEADER =
-  /\b(?:to|not|never|can|will|might|from|deep|big|small|long|little|new|old|nasty|cat|paint|\w+n['’]t)\s+$/i;
+  /\b(?:to|not|never|can|will|might|from|deep|big|small|long|little|new|old|nasty|(?:the|a) (?:cat|paint)|\w+n['’]t)\s+$/i;
 const SCRATCH_PROSE_FOLLOWER = /^\s+(?:itch|is|was|has|keeps|appeared|won['’]t)\b/i;
 const TRAILING_CONNECTIVE = /(?:^|[.,;!?]\s*|\s(?=and\b))(?:(?:and|then|okay|ok|so),?\s*){1,3}$/i;
 

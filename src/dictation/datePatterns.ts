@@ -1,7 +1,7 @@
-// Sources of the case-insensitive patterns for date phrases. Abbreviated weekdays are absent
-// because "sun", "sat" and "wed" are ordinary words.
+// Sources of the case-insensitive patterns for date phrases.
 
-export const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
+export const WEEKDAY =
+  '(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|wed|thu(?:rs?)?|fri|sat|sun)';
 
 const MONTH =
   '(?:january|february|march|april|may|june|july|august|september|october|november|december|' +
@@ -15,6 +15,7 @@ const DAY = `(?:${DIGIT_ORDINAL}|\\d{1,2}|${SPELLED_ORDINAL})`;
 const COUNT =
   '(?:\\d{1,3}|a couple of|a few|a|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve)';
 const DURATION = `(?:${COUNT} (?:day|week|month|year)s?|a fortnight)`;
+const WEEKS = `(?:${COUNT} weeks?|a fortnight)`;
 
 export const DAY_PART = '(?:morning|afternoon|evening|night)';
 
@@ -23,21 +24,24 @@ export const RELATIVE_DATE = [
   '(?:the )?day after tomorrow',
   'today',
   'tomorrow',
+  'tmrw',
   'tonight',
   'this (?:morning|afternoon|evening)',
   `(?:this coming|this|next) ${WEEKDAY}`,
   `next week(?: on)? ${WEEKDAY}`,
   '(?:this|next|at the|over the) weekend',
   'next (?:week|month)',
-  '(?:at )?(?:the )?end of (?:the |this )?(?:week|month)',
+  '(?:at )?(?:the )?end of (?:the |this |next )?(?:week|month)',
+  `(?:in )?${DURATION} from (?:now|today|tomorrow|${WEEKDAY})`,
   `in ${DURATION}(?:['’]s?)?(?: time)?`,
-  `${DURATION} from (?:now|today|tomorrow|${WEEKDAY})`,
+  // British English for "a week from".
+  `(?<!\\b(?:for|once|twice|times) )${WEEKS} (?:today|tomorrow|on ${WEEKDAY})`,
 ].join('|');
 
 /** Phrases that take "on", and that also occur in names: "Sunday roast", "4 July party". */
 export const NAMED_DATE = [
   `(?:${WEEKDAY},? )?(?:${MONTH} (?:the )?${DAY}|(?:the )?${DAY} (?:of )?${MONTH})(?:,? 20\\d\\d)?`,
-  `(?:${WEEKDAY},? )?the ${DIGIT_ORDINAL}`,
-  `${WEEKDAY}(?: next week)?`,
+  `(?:${WEEKDAY},? (?:the )?|the )${DIGIT_ORDINAL}`,
+  `${WEEKDAY}(?: (?:of )?(?:this|next) week)?`,
   '\\d{4}-\\d\\d-\\d\\d',
 ].join('|');

@@ -4,7 +4,11 @@ import { findDueDate } from './findDueDate';
 import { findFlag } from './findFlag';
 import { removePhrase } from './phrases';
 
-const PREAMBLE = /^(?:(?:please|okay|ok|um|uh|can you),? )*remind me(?: to\b|$)/i;
+/** Captures the time of day in "remind me at 5 to leave". */
+const PREAMBLE =
+  /^(?:(?:please|okay|ok|um|uh|can you),? )*remind me(?:(?: ((?:at \d|at night|at noon|in the|this|tonight)[\w:. ]{0,12}?))?,? to\b(?! \d)|$)/i;
+/** The bullet and open checkbox of a line that was pasted from a list. */
+const LIST_MARKER = /^[-*+•]\s+(?:\[ \]\s*)?/;
 const LEADING_PUNCTUATION = /^(?:[\s,;:!?…–—。、，]|[.-]+(?=\s|$))+/;
 const TRAILING_PUNCTUATION = /[\s.,;:!?…–—。、，！？؟]/;
 const DOTTED_ABBREVIATION = /\b(?:[a-z]\.[a-z]|etc)$/i;
@@ -40,15 +44,21 @@ function capitalize(text: string): string {
   return text.replace(LOWER_CASE_WORD, word => word.charAt(0).toUpperCase() + word.slice(1));
 }
 
-/** Gives speech a capital and trims its punctuation. Typed text only loses outer whitespace. */
+/** Gives speech a capital and trims its punctuation. Typed text only loses its list marker. */
 export function formatSource(text: string, inputKind: InputKind): string {
-  return inputKind === 'typed' ? text.trim() : capitalize(trimPunctuation(text));
+  const item = text.trim().replace(LIST_MARKER, '');
+  return inputKind === 'typed' ? item : capitalize(trimPunctuation(item));
+}
+
+function removePreamble(text: string): string {
+  const [preamble = '', timeOfDay = ''] = PREAMBLE.exec(text) ?? [];
+  return `${text.slice(preamble.length)} ${timeOfDay}`;
 }
 
 function formatText(text: string, inputKind: InputKind): string {
   const formattedText = formatSource(text, inputKind);
   if (inputKind !== 'englishSpeech') return formattedText;
-  return formatSource(formattedText.replace(PREAMBLE, ''), inputKind);
+  return formatSource(removePreamble(formattedText), inputKind);
 }
 
 /** Parses the words of one task. */

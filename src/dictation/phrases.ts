@@ -1,8 +1,8 @@
 /** Enough characters for the two or three words that decide what a phrase means. */
 const CONTEXT_LENGTH = 40;
 
-/** Code, links, parentheses and quotations, whose words are never commands or dates. */
-const VERBATIM_SPAN = /`[^`]*`|\[[^[\]]*\]|\([^()]*\)|"[^"]*"|“[^“”]*”/g;
+/** Code, links, brackets and quotations hold no commands or dates. A `"` after a digit is inches. */
+const VERBATIM_SPAN = /`[^`]*`|\[[^[\]]*\]|\([^()]*\)|(?<!\d)"[^"]*"|“[^“”]*”/g;
 const WORD_START = /(?:^|\s)$/;
 const WORD_END = /^[.,;:!?…]*(?:\s|$)/;
 const CLAUSE_START = /(?:^|[.,;:!?…–—])\s*$/;

@@ -143,10 +143,8 @@ export function createRecorder({ speech, announce, onPermissionChange }: Recorde
         handleResult(recording, event);
         break;
       case 'error':
-        // Stopping before any speech is the user's choice, not a failure.
-        if (event.code !== 'noSpeech' || recording.status !== 'stopping') {
-          recording.errorCode = event.code;
-        }
+        // The recognizer often answers a stop with an error, although nothing has been lost.
+        if (recording.status !== 'stopping') recording.errorCode = event.code;
         break;
       case 'stop':
         endRecording(recording);

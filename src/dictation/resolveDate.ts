@@ -10,7 +10,8 @@ import { formatCalendarDate } from '../utils/dates';
 import { WEEKDAY } from './datePatterns';
 
 const BARE_WEEKDAY = new RegExp(`^${WEEKDAY}$`);
-const DAY_OF_MONTH = new RegExp(`^(?:(${WEEKDAY}),? )?the (\\d+)\\w\\w$`);
+const DAY_OF_MONTH = new RegExp(`^(?:(${WEEKDAY}),? )?(?:the )?(\\d+)(?:st|nd|rd|th)$`);
+const DURATION_FROM_ANCHOR = /^(?:in )?(.+ (?:day|week|month|year)s?) (?:from |on |(?=to))(\w+)$/;
 const LEAP_DAY = /^(?=.*\bfeb)(?=.*\b29)(?!.*\d{4})/;
 const LEAP_CYCLE_YEARS = 4;
 
@@ -38,6 +39,8 @@ function resolvePhrase(phrase: string, today: Date): Date | null {
   if (/(?:this|the) weekend$/.test(phrase)) {
     return isWeekend(today) ? today : findNextWeekday('saturday', today);
   }
+  if (phrase.endsWith('end of next month')) return lastDayOfMonth(addMonths(today, 1));
+  if (phrase.endsWith('end of next week')) return parseWithChrono('friday next week', today);
   if (phrase.includes('end of')) {
     return phrase.endsWith('month') ? lastDayOfMonth(today) : parseWithChrono('friday', today);
   }
@@ -47,7 +50,7 @@ function resolvePhrase(phrase: string, today: Date): Date | null {
     return leapDay >= today ? leapDay : new Date(year + LEAP_CYCLE_YEARS, 1, 29);
   }
 
-  const [duration, anchor] = phrase.split(' from ');
+  const [, duration, anchor] = DURATION_FROM_ANCHOR.exec(phrase) ?? [];
   if (duration && anchor) {
     const anchorDate = resolvePhrase(anchor, today);
     return anchorDate && parseWithChrono(`in ${duration}`, anchorDate);
@@ -70,6 +73,7 @@ export function resolveDate(phrase: string, currentDate: string): string | null 
   const supportedPhrase = phrase
     .replace('a fortnight', '2 weeks')
     .replace('this coming ', '')
+    .replace(/day of (?=this|next)/, 'day ')
     .replace(/^next week(?: on)? (\w+)$/, '$1 next week');
   const date = resolvePhrase(supportedPhrase, parseISO(currentDate));
   const dueDate = date && formatCalendarDate(date);
