@@ -119,6 +119,15 @@ test('a link is written directly when the queue cannot store it', async () => {
   expect(app.getInbox()).toBe(WITH_MILK);
 });
 
+test('captures whose write failed survive the first of them being typed by hand', async () => {
+  const app = await launchWithVault();
+  app.fileSystem.failNext('replaceFile', 'diskFull');
+  const captureQueue = createFakeCaptureQueue([MILK_URL, 'app://capture?text=Eggs']);
+  const failedApp = await relaunch(app, { captureQueue });
+  app.fileSystem.setContent('Inbox.md', WITH_MILK);
+  expect((await relaunch(failedApp)).getTaskTexts('Inbox.md')).toContain('Eggs');
+});
+
 describe('a capture waits', () => {
   test('for the first directory, across a relaunch', async () => {
     const app = await relaunch(

@@ -45,10 +45,10 @@ function writeCaptures(
     await journal.saveState({ handledIds, attempt: { entryIds, fileId, taskText, taskCount } });
 
     const result = await dispatch(captureTasks(drafts));
-    if (result.ok) {
-      await journal.saveState({ handledIds: [...handledIds, ...entryIds], attempt: null });
-      return { status: 'idle' };
-    }
+    // A failed attempt is cleared too, or a task typed later could pass for its result.
+    const writtenIds = result.ok ? entryIds : [];
+    await journal.saveState({ handledIds: [...handledIds, ...writtenIds], attempt: null });
+    if (result.ok) return { status: 'idle' };
     return { status: 'failed', message: getKeptMessage(getState(), result.failure) };
   };
 }
@@ -101,8 +101,9 @@ export function drainCaptureQueue(journal: CaptureJournal): AppThunk<Promise<Dra
     const { handledIds, attempt } = await journal.loadState();
     if (handledIds.length === 0) return result;
     const unremovedIds: string[] = [];
-    for (const id of handledIds)
+    for (const id of handledIds) {
       await captureQueue.removeEntry(id).catch(() => unremovedIds.push(id));
+    }
     await journal.saveState({ handledIds: unremovedIds, attempt });
     return result;
   };
