@@ -1,4 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions, ScrollView } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { openBankTask, openHomeList, pressControl, rescanVault } from '../support/taskDetail';
 
 const BODY = '- [ ] Call bank\n  ![](a.png) ![](files/b.png)\n  ![[c.png|200]]\n';
@@ -78,4 +81,51 @@ test('a picture that cannot be decoded says so', async () => {
   await openFirstPicture();
   await fireEvent(screen.getByLabelText('a.png'), 'error', { nativeEvent: { error: 'Bad data' } });
   expect(screen.getByText('Can’t show this picture')).toBeOnTheScreen();
+});
+
+describe('zoom', () => {
+  const { width, height } = Dimensions.get('window');
+  const wholePage = { x: 0, y: 0, width, height };
+  const { scrollResponderZoomTo } = ScrollView.prototype;
+  const firePageEvent = (name, zoomScale, y = 0) =>
+    fireEvent(screen.getByTestId('picture-page'), name, {
+      nativeEvent: { zoomScale, contentOffset: { x: 0, y } },
+    });
+  const doubleTap = () =>
+    act(() =>
+      fireGestureHandler(getByGestureTestId('picture-double-tap'), [
+        { state: State.ACTIVE, x: 100, y: 200 },
+      ]),
+    );
+
+  beforeEach(openFirstPicture);
+
+  test('a double tap zooms in around the finger', async () => {
+    await doubleTap();
+    const expectedRect = { x: 60, y: 120, width: width / 2.5, height: height / 2.5 };
+    expect(scrollResponderZoomTo).toHaveBeenLastCalledWith(expectedRect);
+  });
+
+  test('a double tap on a zoomed picture zooms out', async () => {
+    await firePageEvent('scroll', 3);
+    await doubleTap();
+    expect(scrollResponderZoomTo).toHaveBeenLastCalledWith(wholePage);
+  });
+
+  test('a picture that is left is zoomed out', async () => {
+    await firePageEvent('scroll', 3);
+    await pressControl('Next picture');
+    expect(scrollResponderZoomTo).toHaveBeenLastCalledWith({ ...wholePage, animated: false });
+  });
+
+  test('a pull down closes the viewer', async () => {
+    await firePageEvent('scrollEndDrag', 1, -120);
+    expect(screen.queryByTestId('picture-viewer')).toBeNull();
+  });
+
+  test('a pull down on a zoomed picture only pans it', async () => {
+    await firePageEvent('scroll', 3);
+    await firePageEvent('scrollEndDrag', 3, -120);
+    expect(screen.getByTestId('picture-viewer')).toBeOnTheScreen();
+  });
 });

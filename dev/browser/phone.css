@@ -37,6 +37,10 @@ body > div[style*='safe-area-inset-top'] {
   touch-action: pan-y !important;
 }
 
+[data-testid='picture-page'] [style*='touch-action: none'] {
+  touch-action: pan-x !important;
+}
+
 * {
   scrollbar-width: none;
 }

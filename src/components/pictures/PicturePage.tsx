@@ -1,7 +1,5 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { fitContainer } from 'react-native-zoom-toolkit';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useNoteImage, type UnavailableImageStatus } from '../../images/useNoteImage';
 import { spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';
@@ -58,37 +56,35 @@ interface PicturePageProps {
   fileId: string;
   /** An entry of `Task.images`. */
   reference: string;
-  /** The neighbouring pages are mounted too, off screen. */
-  isCurrent: boolean;
 }
 
-export function PicturePage({ fileId, reference, isCurrent }: PicturePageProps) {
+export function PicturePage({ fileId, reference }: PicturePageProps) {
   const image = useNoteImage(fileId, reference);
-  const { width, height } = useWindowDimensions();
-  const [aspectRatio, setAspectRatio] = useState(width / height);
+  if (image.status !== 'ready') {
+    return <UnavailablePicture status={image.status} fileName={image.fileName} />;
+  }
   return (
-    <View aria-hidden={!isCurrent}>
-      {image.status === 'ready' ? (
-        <Image
-          {...image.imageProps}
-          accessible
-          accessibilityLabel={image.fileName}
-          contentFit="contain"
-          // Zooming needs the full resolution.
-          allowDownscaling={false}
-          onLoad={({ source }) => setAspectRatio(source.width / source.height || aspectRatio)}
-          // The gallery limits panning to this size.
-          style={fitContainer(aspectRatio, { width, height })}
-        />
-      ) : (
-        <UnavailablePicture status={image.status} fileName={image.fileName} />
-      )}
-    </View>
+    <Image
+      {...image.imageProps}
+      accessible
+      accessibilityLabel={image.fileName}
+      contentFit="contain"
+      // Zooming needs the full resolution.
+      allowDownscaling={false}
+      style={styles.picture}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  unavailable: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xxl },
+  picture: { flex: 1 },
+  unavailable: {
+    flex: 1,
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xxl,
+  },
   symbol: { marginBottom: spacing.md },
   text: { textAlign: 'center' },
   advice: { opacity: 0.75 },

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { getPlainText } from '../../markdown';
+import { getPlainTitle } from '../../taskRows/taskTitle';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Thumbnail, ThumbnailFrame } from './Thumbnail';
@@ -24,7 +24,12 @@ export function Thumbnails({ fileId, text, images, style }: ThumbnailsProps) {
   const shownCount = images.length > MAX_TILE_COUNT ? MAX_TILE_COUNT - 1 : images.length;
   const hiddenCount = images.length - shownCount;
   function openViewer(imageIndex: number) {
-    navigation.navigate('PictureViewer', { fileId, title: getPlainText(text), images, imageIndex });
+    navigation.navigate('PictureViewer', {
+      fileId,
+      title: getPlainTitle(text),
+      images,
+      imageIndex,
+    });
   }
   return (
     <View style={[styles.grid, style]}>
