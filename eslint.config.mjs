@@ -19,7 +19,7 @@ const appImports = {
 };
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '**/.build/', 'ios/', 'src/api/schema.d.ts']),
+  globalIgnores(['**/dist/', 'build/', 'test-results/', '**/.expo/', '**/.build/', 'ios/', 'src/api/schema.d.ts']),
   js.configs.recommended,
   {
     files: ['**/*.{ts,tsx,mts}'],

@@ -1,4 +1,4 @@
-import { diffArrays } from 'diff';
+import { diffArrays } from 'diff/lib/diff/array.js';
 
 /** Bounds the diff, whose cost is quadratic in the number of differing lines. */
 const MAX_EDIT_LENGTH = 400;
