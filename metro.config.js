@@ -18,11 +18,4 @@ if (process.env.NODE_ENV === 'production' && URL.parse(feedbackApiUrl)?.protocol
   );
 }
 
-const config = getDefaultConfig(__dirname);
-
-// Babel's module transform, React Native's own default, gives smaller bytecode than Expo's.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: false, inlineRequires: false },
-});
-
-module.exports = config;
+module.exports = getDefaultConfig(__dirname);
