@@ -15,26 +15,30 @@ import { SkippedFilesScreen } from '../screens/SkippedFilesScreen';
 import { TaskDetailScreen } from '../screens/TaskDetailScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useAppSelector } from '../store/hooks';
-import { useTheme } from '../theme';
+import { useIsLargeText, useTheme } from '../theme';
 import { selectHasVaultAccess } from '../vault/selectors';
 import { navigationRef } from './navigationRef';
 import { ScreenLayout, SheetLayout } from './ScreenLayout';
 import {
   fullScreenOptions,
   getNavigationTheme,
+  getSheetOptions,
   getStackOptions,
   getTabsOptions,
   modalOptions,
   pushOptions,
-  sheetOptions,
 } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+const CAPTURE_DETENT = 0.72;
+const FLAG_PICKER_DETENT = 0.44;
+
 export function RootNavigator() {
   const theme = useTheme();
+  const isLargeText = useIsLargeText();
   const hasVaultAccess = useAppSelector(selectHasVaultAccess);
   return (
     <NavigationContainer ref={navigationRef} theme={getNavigationTheme(theme)}>
@@ -58,45 +62,33 @@ export function RootNavigator() {
               options={getTabsOptions}
               layout={({ children }) => children}
             />
-            <Stack.Screen name="FileList" component={FileListScreen} options={pushOptions} />
+            <Stack.Group screenOptions={pushOptions}>
+              <Stack.Screen name="FileList" component={FileListScreen} />
+              <Stack.Screen name="SkippedFiles" component={SkippedFilesScreen} />
+              <Stack.Screen name="FilterSettings" component={FilterSettingsScreen} />
+              <Stack.Screen name="RemindersImport" component={RemindersImportScreen} />
+              <Stack.Screen name="Feedback" component={FeedbackScreen} />
+            </Stack.Group>
+            <Stack.Group screenOptions={getSheetOptions(isLargeText)}>
+              <Stack.Screen name="MoveTask" component={MoveTaskScreen} />
+              <Stack.Screen name="FileSetting" component={FileSettingScreen} />
+              <Stack.Screen name="CalendarPicker" component={CalendarPickerScreen} />
+            </Stack.Group>
             <Stack.Screen
               name="FlagPicker"
               component={FlagPickerScreen}
-              options={{ ...sheetOptions, sheetAllowedDetents: [0.44, 1] }}
-            />
-            <Stack.Screen
-              name="SkippedFiles"
-              component={SkippedFilesScreen}
-              options={pushOptions}
-            />
-            <Stack.Screen
-              name="FilterSettings"
-              component={FilterSettingsScreen}
-              options={pushOptions}
+              options={getSheetOptions(isLargeText, FLAG_PICKER_DETENT)}
             />
             <Stack.Screen
               name="Capture"
               component={CaptureScreen}
-              options={{ ...sheetOptions, sheetAllowedDetents: [0.72, 1] }}
+              options={getSheetOptions(isLargeText, CAPTURE_DETENT)}
             />
-            <Stack.Screen
-              name="CalendarPicker"
-              component={CalendarPickerScreen}
-              options={sheetOptions}
-            />
-            <Stack.Screen
-              name="RemindersImport"
-              component={RemindersImportScreen}
-              options={pushOptions}
-            />
-            <Stack.Screen name="FileSetting" component={FileSettingScreen} options={sheetOptions} />
-            <Stack.Screen name="Feedback" component={FeedbackScreen} options={pushOptions} />
             <Stack.Screen
               name="TaskDetail"
               component={TaskDetailScreen}
               options={{ ...modalOptions, title: 'Task' }}
             />
-            <Stack.Screen name="MoveTask" component={MoveTaskScreen} options={sheetOptions} />
             <Stack.Screen
               name="PictureViewer"
               component={PictureViewerScreen}

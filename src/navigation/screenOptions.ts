@@ -52,13 +52,19 @@ export const fullScreenOptions: NativeStackNavigationOptions = {
   statusBarStyle: 'light',
 };
 
-export const sheetOptions: NativeStackNavigationOptions = {
-  presentation: 'formSheet',
-  headerShown: false,
-  sheetAllowedDetents: [0.62, 1],
-  sheetCornerRadius: radii.sheet,
-  sheetGrabberVisible: true,
-};
+/** A sheet opens at `initialDetent`, or at full height when large text would leave no room for rows. */
+export function getSheetOptions(
+  isLargeText: boolean,
+  initialDetent = 0.62,
+): NativeStackNavigationOptions {
+  return {
+    presentation: 'formSheet',
+    headerShown: false,
+    sheetAllowedDetents: isLargeText ? [1] : [initialDetent, 1],
+    sheetCornerRadius: radii.sheet,
+    sheetGrabberVisible: true,
+  };
+}
 
 /** The title is the current tab's name, which a pushed screen shows on its back button. */
 export function getTabsOptions({ route }: { route: Route<'Tabs'> }): NativeStackNavigationOptions {

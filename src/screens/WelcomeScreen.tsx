@@ -9,13 +9,14 @@ import { TabScreen } from '../components/TabScreen';
 import { FeatureList } from '../components/welcome/FeatureList';
 import { WelcomeIllustration } from '../components/welcome/WelcomeIllustration';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { sizes, spacing } from '../theme';
+import { sizes, spacing, useIsLargeText } from '../theme';
 import { chooseDirectory } from '../vault/access';
 
 export function WelcomeScreen() {
   const dispatch = useAppDispatch();
   // With a known directory, this screen appears only because access to it was lost.
   const lostDirectory = useAppSelector(state => state.vault.directory);
+  const isLargeText = useIsLargeText();
   const [pickerStatus, setPickerStatus] = useState<'idle' | 'open' | 'failed'>('idle');
 
   async function openPicker() {
@@ -35,7 +36,7 @@ export function WelcomeScreen() {
           />
         ) : (
           <>
-            <WelcomeIllustration />
+            {!isLargeText && <WelcomeIllustration />}
             <AppText role="heading" variant="title" style={styles.title}>
               Your notes,{'\n'}ready to tick off
             </AppText>
