@@ -1,4 +1,5 @@
 import type { VaultFileSystem } from '../../src/services/fileSystem';
+import { emulateLargeText } from '../browser/emulateLargeText';
 import type { PreviewServices } from '../browser/previewServices';
 import { addCloudFiles, delayReads, failWrites, loseAccessUntilPick } from './fileSystemScenarios';
 import { speechScenarios } from './speechScenarios';
@@ -25,6 +26,7 @@ const SCENARIOS: Record<string, Scenario> = {
   'read-only-list': wrapFileSystem(lockKitchenList),
   'cloud-pictures': wrapFileSystem(keepPicturesInCloud),
   'slow-scan': wrapFileSystem(delayReads),
+  'large-text': emulateLargeText,
   'reminders-empty': ({ reminders }) => reminders.setReminders([]),
   'reminders-loading': ({ reminders }) => {
     reminders.listIncompleteReminders = () => new Promise(() => undefined);
