@@ -97,6 +97,13 @@ describe('a repeating task', () => {
     expect(screen.getByText('12 Jan 2099')).toBeOnTheScreen();
   });
 
+  test('whose next occurrence has other text leaves the rows around it alone', async () => {
+    const text = 'Water plants 🔁 every week ⏳ 2099-01-05';
+    await renderList(`- [ ] ${text}\n- [ ] Buy milk\n`);
+    await tickTask(text);
+    expect(getTaskTexts()).toEqual([text, 'Buy milk']);
+  });
+
   test('is completed once by a double tap', async () => {
     const services = await renderList(REPEATING_TASK);
     await tickTask(REPEATING_TEXT);

@@ -1,6 +1,6 @@
 import { formatFieldNames } from '../../src/taskDetail/fieldLabels';
 import { formatLongDate } from '../../src/taskDetail/formatLongDate';
-import { quoteExcerpt } from '../../src/taskDetail/quoteExcerpt';
+import { quoteExcerpt } from '../../src/utils/quoteExcerpt';
 
 test.each([
   ['2027-01-10', 'Yesterday, 10 January'],

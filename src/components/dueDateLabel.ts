@@ -4,8 +4,11 @@ import { parseISO } from 'date-fns/parseISO';
 
 const DAYS_PER_WEEK = 7;
 
-/** Both dates are `YYYY-MM-DD`. An overdue date reads as "Since …", never as a warning. */
-export function formatDueDate(dueDate: string, currentDate: string): string {
+/**
+ * Both dates are `YYYY-MM-DD`. An overdue date reads as "Since …", never as a warning, and
+ * as a plain date once the task is done.
+ */
+export function formatDueDate(dueDate: string, currentDate: string, isDone = false): string {
   const due = parseISO(dueDate);
   const today = parseISO(currentDate);
   const dayCount = differenceInCalendarDays(due, today);
@@ -13,7 +16,7 @@ export function formatDueDate(dueDate: string, currentDate: string): string {
 
   if (dayCount === 0) return 'Today';
   if (dayCount === 1) return 'Tomorrow';
-  if (dayCount > 1) return format(due, isSameYear ? 'EEE d MMM' : 'd MMM yyyy');
+  if (dayCount > 1 || isDone) return format(due, isSameYear ? 'EEE d MMM' : 'd MMM yyyy');
   if (dayCount === -1) return 'Since yesterday';
   if (dayCount > -DAYS_PER_WEEK) return `Since ${format(due, 'EEEE')}`;
   return `Since ${format(due, isSameYear ? 'd MMM' : 'd MMM yyyy')}`;

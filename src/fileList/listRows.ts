@@ -32,6 +32,7 @@ export function buildListRows(
   { showCompleted, recentTicks }: RowOptions,
 ): ListRow[] {
   const rows: ListRow[] = [];
+  const addedTaskIds = new Set(Object.values(recentTicks).map(tick => tick.addedTaskId));
   const hiddenTasks = new Set<Task>();
   const lastTaskByDepth: Task[] = [];
   let headingCount = 0;
@@ -43,13 +44,12 @@ export function buildListRows(
     if (heading) rows.push({ type: 'heading', key: `heading-${headingCount}`, text: heading.text });
   }
 
-  tasks.forEach((task, index) => {
+  for (const task of tasks) {
     lastTaskByDepth[task.depth] = task;
-    // Just after its tick, a repeating task's completed line is shown by the row above it.
-    if (recentTicks[tasks[index - 1]?.id ?? '']?.isRepeating) return;
+    if (addedTaskIds.has(task.id)) continue;
     if (task.done && !showCompleted && !recentTicks[task.id]) {
       hiddenTasks.add(task);
-      return;
+      continue;
     }
     addHeadingAbove(task);
     const ancestors = lastTaskByDepth.slice(0, task.depth);
@@ -62,6 +62,6 @@ export function buildListRows(
       depth: ancestors.filter(ancestor => !hiddenTasks.has(ancestor)).length,
       hiddenParent: parent && hiddenTasks.has(parent) ? parent : null,
     });
-  });
+  }
   return rows;
 }

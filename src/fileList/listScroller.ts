@@ -20,10 +20,11 @@ interface ListMetrics {
 export type ListScroller = ReturnType<typeof createListScroller>;
 
 /** Scrolls File list. An anchor stays in view while rows are measured or the keyboard opens. */
-export function createListScroller(getScrollOffset: () => number) {
+export function createListScroller() {
   const layout = createRowLayout();
   let metrics: ListMetrics = { rows: [], viewportHeight: 0, contentHeight: 0 };
   let list: FlatList<ListRow> | null = null;
+  let scrollOffset = 0;
   let anchor: ScrollAnchor | null = null;
   let isUpdateScheduled = false;
   let target = { offset: 0, isReached: false };
@@ -31,7 +32,7 @@ export function createListScroller(getScrollOffset: () => number) {
   function scrollToOffset(targetOffset: number) {
     const { contentHeight, viewportHeight } = metrics;
     const offset = Math.max(0, Math.min(targetOffset, contentHeight - viewportHeight));
-    const distance = Math.abs(offset - getScrollOffset());
+    const distance = Math.abs(offset - scrollOffset);
     const animated = distance < MAX_ANIMATED_VIEWPORT_COUNT * viewportHeight;
     target = { offset, isReached: distance < 1 };
     if (!target.isReached) list?.scrollToOffset({ offset, animated });
@@ -82,7 +83,8 @@ export function createListScroller(getScrollOffset: () => number) {
       target.isReached = false;
       scheduleUpdate();
     },
-    handleScroll: (scrollOffset: number) => {
+    setScrollOffset: (nextOffset: number) => {
+      scrollOffset = nextOffset;
       const distance = Math.abs(scrollOffset - target.offset);
       if (distance < 1) target.isReached = true;
       else if (target.isReached && distance > RELEASE_DISTANCE) anchor = null;
@@ -91,7 +93,6 @@ export function createListScroller(getScrollOffset: () => number) {
     uncoverRow: (rowKey: string, coveredHeight: number) => {
       const row = findRowLayout(rowKey);
       const { viewportHeight } = metrics;
-      const scrollOffset = getScrollOffset();
       if (!row || anchor !== null || row.offset > scrollOffset + viewportHeight) return;
       const offset = Math.min(row.offset, row.offset + row.length + coveredHeight - viewportHeight);
       if (offset > scrollOffset) scrollToOffset(offset);

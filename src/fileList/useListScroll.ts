@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { useAnimatedScrollHandler } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { swipeDismissed } from '../taskRows/taskRowsSlice';
 import { useHeaderTitle } from '../hooks/useHeaderTitle';
@@ -16,8 +16,7 @@ export function useListScroll(rows: ListRow[], title: string) {
   const store = useAppStore();
   const toastClearance = useToastClearance();
   const { setScrollOffset } = useHeaderTitle(title);
-  const scrollOffset = useSharedValue(0);
-  const [scroller] = useState(() => createListScroller(() => scrollOffset.get()));
+  const [scroller] = useState(createListScroller);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
 
@@ -39,10 +38,9 @@ export function useListScroll(rows: ListRow[], title: string) {
 
   const handleScroll = (offset: number) => {
     setScrollOffset(offset);
-    scroller.handleScroll(offset);
+    scroller.setScrollOffset(offset);
   };
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
-    scrollOffset.set(contentOffset.y);
     scheduleOnRN(handleScroll, contentOffset.y);
   });
 

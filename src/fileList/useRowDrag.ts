@@ -5,12 +5,11 @@ import { reorderItems, type ReorderableListReorderEvent } from 'react-native-reo
 import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../services/ServicesContext';
 import { useAppDispatch } from '../store/hooks';
+import { DRAG_ACTIVATION_MS } from '../taskRows/longPress';
 import type { ListRow } from './listRows';
 import { applyDrop } from './reorderActions';
 import { resolveDrop } from './resolveDrop';
 
-/** Until then the touch belongs to scrolling and swiping. */
-const DRAG_ACTIVATION_MS = 320;
 /** Longer than the list's drop animation, at whose end it calls `onReorder`. */
 const REORDER_TIMEOUT_MS = 500;
 const RETURN_DELAY_MS = 80;

@@ -2,8 +2,7 @@ import type { ImageProps } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { useServices } from '../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { restoreVault } from '../vault/access';
-import { downloadImage } from './downloadImage';
+import { downloadFile, restoreVault } from '../vault/access';
 import { getNoteImage, selectImageIndex, type NoteImage } from './noteImage';
 
 export type UnavailableImageStatus =
@@ -31,12 +30,12 @@ export function useNoteImage(notePath: string, reference: string): ImageState {
   const [unreadableCacheKey, setUnreadableCacheKey] = useState<string | null>(null);
 
   useEffect(() => {
-    if (path !== null && status === 'notDownloaded') void dispatch(downloadImage(path));
+    if (path !== null && status === 'notDownloaded') void dispatch(downloadFile(path));
   }, [dispatch, path, status]);
 
   function retry() {
     const isDownloadFailed = path !== null && status === 'downloadFailed';
-    void dispatch(isDownloadFailed ? downloadImage(path) : restoreVault());
+    void dispatch(isDownloadFailed ? downloadFile(path) : restoreVault());
   }
 
   if (path !== null && status === 'downloaded') {

@@ -5,6 +5,7 @@ export { isEditTargetUnchanged } from './isEditTargetUnchanged';
 export { parseDocument } from './parseDocument';
 export { getPlainText, parseInline } from './parseInline';
 export { parseNote } from './parseNote';
+export { findImages } from './references';
 export { hasUnsupportedRepeatRule } from './repeatRule';
 export { resolveImagePath } from './resolveImagePath';
 export { revertChange } from './revertChange';

@@ -1,20 +1,16 @@
 import { ScrollView } from 'react-native';
-import { Card } from '../components/Card';
-import { EmptyState } from '../components/EmptyState';
 import { FLAG_APPEARANCES } from '../components/flags';
-import { Icon } from '../components/Icon';
-import { ChoiceRow } from '../components/Row';
 import { SheetHeader } from '../components/SheetHeader';
+import { FlagChoices } from '../components/taskDetail/FlagChoices';
+import { MissingTaskState } from '../components/taskDetail/MissingTaskState';
 import { useScrollContentStyle } from '../hooks/useScreenInsets';
-import { getPlainText, TASK_FLAGS, type TaskFlag } from '../markdown';
+import type { TaskFlag } from '../markdown';
 import type { ScreenProps } from '../navigation/types';
 import { useServices } from '../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { useTheme } from '../theme';
+import { quoteTitle } from '../taskRows/taskTitle';
 import { selectTask } from '../vault/selectors';
 import { updateTask } from '../vault/taskActions';
-
-const FLAG_CHOICES: TaskFlag[] = ['none', ...TASK_FLAGS];
 
 export function FlagPickerScreen({ navigation, route }: ScreenProps<'FlagPicker'>) {
   const { fileId, taskId } = route.params;
@@ -35,47 +31,14 @@ export function FlagPickerScreen({ navigation, route }: ScreenProps<'FlagPicker'
 
   return (
     <>
-      <SheetHeader title="Flag" subtitle={task && getPlainText(task.text)} />
-      <ScrollView contentContainerStyle={contentStyle}>
-        {task ? (
-          <Card role="radiogroup" aria-label="Flag">
-            {FLAG_CHOICES.map(flag => (
-              <FlagRow
-                key={flag}
-                flag={flag}
-                isSelected={flag === task.flag}
-                onPress={() => chooseFlag(flag)}
-              />
-            ))}
-          </Card>
-        ) : (
-          <EmptyState
-            icon="refresh"
-            title="This task changed elsewhere"
-            message="Close this sheet to see the list as it is now."
-          />
-        )}
-      </ScrollView>
+      <SheetHeader title="Flag" subtitle={task && quoteTitle(task.text)} />
+      {task ? (
+        <ScrollView contentContainerStyle={contentStyle}>
+          <FlagChoices flag={task.flag} onSelect={chooseFlag} />
+        </ScrollView>
+      ) : (
+        <MissingTaskState />
+      )}
     </>
-  );
-}
-
-interface FlagRowProps {
-  flag: TaskFlag;
-  isSelected: boolean;
-  onPress: () => void;
-}
-
-function FlagRow({ flag, isSelected, onPress }: FlagRowProps) {
-  const { label, icon = 'close', tone } = FLAG_APPEARANCES[flag];
-  const { foreground } = useTheme().tones[tone];
-  return (
-    <ChoiceRow
-      title={label}
-      hint={flag === 'none' ? 'Takes the flag off the task' : 'Gives the task this flag'}
-      leading={<Icon name={icon} color={foreground} />}
-      isSelected={isSelected}
-      onPress={onPress}
-    />
   );
 }

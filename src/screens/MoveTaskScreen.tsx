@@ -1,16 +1,14 @@
 import { FilePicker } from '../components/filePicker/FilePicker';
 import { SheetHeader } from '../components/SheetHeader';
 import { MissingTaskState } from '../components/taskDetail/MissingTaskState';
-import { getPlainText } from '../markdown';
 import type { ScreenProps } from '../navigation/types';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { quoteExcerpt } from '../taskDetail/quoteExcerpt';
+import { quoteTitle } from '../taskRows/taskTitle';
 import { selectTask } from '../vault/selectors';
 import { moveTask } from '../vault/taskActions';
 import type { Task } from '../vault/types';
 
 const TITLE = 'Move to…';
-const MAX_EXCERPT_LENGTH = 40;
 
 export function MoveTaskScreen({ navigation, route }: ScreenProps<'MoveTask'>) {
   const { fileId, taskId } = route.params;
@@ -34,10 +32,9 @@ export function MoveTaskScreen({ navigation, route }: ScreenProps<'MoveTask'>) {
       </>
     );
   }
-  const excerpt = quoteExcerpt(getPlainText(task.text), MAX_EXCERPT_LENGTH);
   return (
     <>
-      <SheetHeader title={TITLE} subtitle={`${excerpt} goes to the ${placement}.`} />
+      <SheetHeader title={TITLE} subtitle={`${quoteTitle(task.text)} goes to the ${placement}.`} />
       <FilePicker
         excludedFileId={fileId}
         onSelect={targetFileId => moveAndClose(task, targetFileId)}

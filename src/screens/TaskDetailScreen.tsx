@@ -1,3 +1,4 @@
+import { Confetti } from '../components/fileList/Confetti';
 import { MissingTaskState } from '../components/taskDetail/MissingTaskState';
 import { TaskForm } from '../components/taskDetail/TaskForm';
 import type { ScreenProps } from '../navigation/types';
@@ -6,9 +7,11 @@ import { useEditedTask } from '../taskDetail/useEditedTask';
 export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {
   const { fileId, taskId } = route.params;
   const editedTask = useEditedTask(fileId, taskId);
-  return editedTask.values ? (
-    <TaskForm editedTask={editedTask} values={editedTask.values} />
-  ) : (
-    <MissingTaskState isFilePending={editedTask.isFilePending} />
+  if (!editedTask.values) return <MissingTaskState isFilePending={editedTask.isFilePending} />;
+  return (
+    <>
+      <TaskForm editedTask={editedTask} values={editedTask.values} />
+      <Confetti />
+    </>
   );
 }

@@ -6,8 +6,11 @@ export interface RecentTick {
   tickId: string;
   /** The task as it was before the tick. */
   task: Task;
-  /** The tick created the next occurrence, which now has the task's id. */
-  isRepeating: boolean;
+  /**
+   * A repeating task's tick adds a second task, which has no row until the tick ends. That is the
+   * completed line if the next occurrence has the same text, and so took over the id.
+   */
+  addedTaskId: string | null;
   isExiting: boolean;
 }
 
@@ -18,7 +21,7 @@ interface TaskRowsState {
   recentTicks: RecentTicks;
   /** The one row that may show its swipe actions. */
   swipedTaskId: string | null;
-  /** The task that was toggled, swiped or lifted last, whose row a toast must not cover. */
+  /** The task that was toggled, opened, swiped or lifted last, whose row a toast must not cover. */
   lastUsedTaskId: string | null;
 }
 
@@ -56,4 +59,9 @@ export const { rowClosed, rowSwiped, rowUsed, swipeDismissed, tickEnded, tickUpd
 
 export function selectRecentTicks({ taskRows }: { taskRows: TaskRowsState }): RecentTicks {
   return taskRows.recentTicks;
+}
+
+/** What a task's row shows: a repeating task stays completed until its tick has ended. */
+export function getShownTask(task: Task, tick: RecentTick | undefined): Task {
+  return tick?.addedTaskId ? { ...tick.task, done: true } : task;
 }

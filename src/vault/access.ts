@@ -1,4 +1,4 @@
-import type { VaultDirectory } from '../services/fileSystem';
+import type { VaultDirectory, VaultFileSystem } from '../services/fileSystem';
 import type { AppThunk } from '../store';
 import { scanVault } from './scanVault';
 import { accessLost, accessRestored, directoryChanged, scanFailed } from './vaultSlice';
@@ -40,11 +40,25 @@ export function chooseDirectory(): AppThunk<Promise<'chosen' | 'cancelled' | 'fa
   };
 }
 
-/** Starts or retries the download of a note or an image. */
+const downloadBatches = new WeakMap<VaultFileSystem, Set<string>>();
+
+/**
+ * Starts or retries the download of a note or an image. Calls in the same tick, as from thumbnails
+ * that mount together, share one request and one scan.
+ */
 export function downloadFile(path: string): AppThunk<Promise<void>> {
-  return async (dispatch, _, { services }) => {
+  return async (dispatch, _, { services: { fileSystem } }) => {
+    const openBatch = downloadBatches.get(fileSystem);
+    if (openBatch) {
+      openBatch.add(path);
+      return;
+    }
+    const batch = new Set([path]);
+    downloadBatches.set(fileSystem, batch);
+    await Promise.resolve();
+    downloadBatches.delete(fileSystem);
     // The scan reports the outcome, a refused request included.
-    await services.fileSystem.requestDownloads([path]).catch(() => undefined);
+    await fileSystem.requestDownloads([...batch]).catch(() => undefined);
     await dispatch(scanVault());
   };
 }

@@ -23,12 +23,19 @@ function writeAndReport(write: WriteThunk, message: string): WriteThunk {
 
 /** Refused if a field in `changes` no longer has the value that the user saw in `seenTask`. */
 export function writeTaskChanges(seenTask: Task, changes: TaskChanges): WriteThunk {
-  return withCurrentTask(seenTask, (task, file) => {
+  const write = withCurrentTask(seenTask, (task, file) => {
     const fields = Object.keys(changes) as (keyof TaskChanges)[];
     if (fields.some(field => task[field] !== seenTask[field])) return refuseAsConflict(file.id);
     const { lineIndex } = task;
     return queueFileEdit(createGuardedEdit(file, { type: 'update', lineIndex, changes }));
   });
+  return async dispatch => {
+    const result = await dispatch(write);
+    if (result.ok && seenTask.done && changes.text !== undefined) {
+      dispatch(completedTaskRenamed({ oldText: seenTask.text, newText: changes.text }));
+    }
+    return result;
+  };
 }
 
 export function updateTask(
@@ -36,13 +43,7 @@ export function updateTask(
   changes: Omit<TaskChanges, 'done'>,
   message = 'Saved',
 ): WriteThunk {
-  return async dispatch => {
-    const result = await dispatch(writeAndReport(writeTaskChanges(task, changes), message));
-    if (result.ok && task.done && changes.text !== undefined) {
-      dispatch(completedTaskRenamed({ oldText: task.text, newText: changes.text }));
-    }
-    return result;
-  };
+  return writeAndReport(writeTaskChanges(task, changes), message);
 }
 
 export function addTasks(fileId: string, drafts: TaskDraft[]): WriteThunk {

@@ -1,5 +1,5 @@
 import { useState, type RefObject } from 'react';
-import { StyleSheet, View, type TextInputInstance } from 'react-native';
+import { Pressable, StyleSheet, View, type TextInputInstance } from 'react-native';
 import { createDraftInput } from '../../dictation/draftInput';
 import { useDraftField } from '../../dictation/useDraftField';
 import { listDraftChanged, selectListDraft, submitListDraft } from '../../fileList/listDraftsSlice';
@@ -8,7 +8,6 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { sizes, spacing, typography, useTheme } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 import { addTasks } from '../../vault/taskActions';
-import { AppPressable } from '../AppPressable';
 import { AppTextInput } from '../AppTextInput';
 import { CardItem } from '../Card';
 import { DictationStatus } from '../dictation/DictationStatus';
@@ -16,6 +15,7 @@ import { DraftPreviews } from '../dictation/DraftPreviews';
 import { MicButton } from '../dictation/MicButton';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+import { useFirstLineHeight } from '../task/useFirstLineHeight';
 
 const MAX_INPUT_HEIGHT = 150;
 const BUTTON_SIZE = 40;
@@ -39,6 +39,7 @@ export function AddTaskRow({
 }: AddTaskRowProps) {
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
+  const firstLineHeight = useFirstLineHeight();
   const currentDate = useCurrentDate();
   const [isFocused, setIsFocused] = useState(false);
   const savedInput = useAppSelector(state => selectListDraft(state, fileId));
@@ -58,16 +59,14 @@ export function AddTaskRow({
   return (
     <CardItem isFirst={isFirst} isLast>
       <View style={styles.row}>
-        <AppPressable
-          aria-hidden
-          aria-label="New task"
-          accessibilityHint="Starts a new task"
+        <Pressable
+          accessible={false}
           tabIndex={-1}
           onPress={() => inputRef.current?.focus()}
-          style={styles.plus}
+          style={[styles.plus, { height: firstLineHeight }]}
         >
           <Icon name="plus" />
-        </AppPressable>
+        </Pressable>
         <AppTextInput
           ref={inputRef}
           aria-label="Add a task"
@@ -80,12 +79,6 @@ export function AddTaskRow({
           submitBehavior="submit"
           {...field.dictation.inputProps}
           onSubmitEditing={() => void submitTasks()}
-          onKeyPress={event => {
-            // Where Return arrives as a key press, it must submit and not break the line.
-            if (event.nativeEvent.key !== 'Enter') return;
-            event.preventDefault();
-            void submitTasks();
-          }}
           onFocus={() => {
             setIsFocused(true);
             onActivate();
@@ -96,7 +89,11 @@ export function AddTaskRow({
           }}
           style={styles.input}
         />
-        <MicButton dictation={field.dictation} size={BUTTON_SIZE} style={styles.button} />
+        <MicButton
+          dictation={field.dictation}
+          size={BUTTON_SIZE}
+          style={{ height: firstLineHeight }}
+        />
         {taskCount > 0 && (
           <IconButton
             icon="arrowUp"
@@ -105,7 +102,7 @@ export function AddTaskRow({
             label={taskCount === 1 ? 'Add' : `Add ${formatCount(taskCount, 'task')}`}
             hint="Writes it to this list"
             onPress={() => void submitTasks()}
-            style={styles.button}
+            style={{ height: firstLineHeight }}
           />
         )}
       </View>
@@ -120,7 +117,6 @@ const styles = StyleSheet.create({
   plus: {
     justifyContent: 'center',
     width: sizes.rowTextInset,
-    height: sizes.row,
     paddingLeft: spacing.lg + 1,
   },
   input: {
@@ -130,6 +126,5 @@ const styles = StyleSheet.create({
     paddingTop: (sizes.row - typography.body.lineHeight) / 2,
     paddingBottom: (sizes.row - typography.body.lineHeight) / 2,
   },
-  button: { height: sizes.row },
   detail: { marginLeft: sizes.rowTextInset, marginRight: spacing.lg, marginBottom: spacing.md },
 });

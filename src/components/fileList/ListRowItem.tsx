@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { ListRow } from '../../fileList/listRows';
 import { getPlainText } from '../../markdown';
+import { quoteTitle } from '../../taskRows/taskTitle';
 import { SectionLabel } from '../SectionLabel';
 import { DraggableTaskRow } from './DraggableTaskRow';
 
@@ -26,7 +27,7 @@ export function ListRowItem({ row, previousRow, isCardContinued, ...taskProps }:
     <DraggableTaskRow
       task={task}
       depth={depth}
-      caption={hiddenParent ? `Part of “${getPlainText(hiddenParent.text)}”` : undefined}
+      caption={hiddenParent ? `Part of ${quoteTitle(hiddenParent.text)}` : undefined}
       isFirst={previousRow?.type !== 'task'}
       isLast={!isCardContinued}
       {...taskProps}

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { Pressable, ScrollView, type StyleProp, type ViewStyle } from 'react-native';
 import { createStylesHook, radii, spacing } from '../../theme';
 import type { Task } from '../../vault/types';
 import { Thumbnails } from '../pictures/Thumbnails';
+import type { RowPressProps } from '../task/useRowPress';
 import { TextButton } from '../TextButton';
 import { NoteBlockView } from './NoteBlockView';
 import { createNotePreview } from './notePreview';
@@ -11,24 +11,17 @@ const MAX_HEIGHT = 160;
 
 interface NoteBoxProps {
   task: Task;
+  pressProps: RowPressProps;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A task's rendered note and its pictures, for a list row. Renders nothing if it has neither. */
-export function NoteBox({ task, style }: NoteBoxProps) {
-  const hasContent = task.note !== '' || task.images.length > 0;
-  return hasContent && <NoteContent task={task} style={style} />;
-}
-
-function NoteContent({ task, style }: NoteBoxProps) {
+export function NoteBox({ task, pressProps, style }: NoteBoxProps) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const { blocks, isTruncated } = createNotePreview(task.note);
   // A note can consist of comments alone.
   if (blocks.length === 0 && task.images.length === 0 && !isTruncated) return null;
 
-  const openTask = () =>
-    navigation.navigate('TaskDetail', { fileId: task.fileId, taskId: task.id });
   return (
     <ScrollView
       testID="note-box"
@@ -40,7 +33,7 @@ function NoteContent({ task, style }: NoteBoxProps) {
       style={[styles.box, style]}
     >
       {/* Not an accessibility element, so that VoiceOver reaches the links and pictures inside. */}
-      <Pressable accessible={false} tabIndex={-1} onPress={openTask} style={styles.content}>
+      <Pressable accessible={false} tabIndex={-1} {...pressProps} style={styles.content}>
         {blocks.map((block, index) => (
           <NoteBlockView key={index} block={block} />
         ))}
@@ -48,7 +41,7 @@ function NoteContent({ task, style }: NoteBoxProps) {
           <TextButton
             label="Read the whole note"
             hint="Opens the task"
-            onPress={openTask}
+            onPress={pressProps.onPress}
             style={styles.more}
           />
         )}

@@ -1,29 +1,19 @@
 import { parseNote, type NoteBlock } from '../../markdown';
+import { truncateMarkdown } from '../../utils/truncateMarkdown';
 
-/** Together they bound what one row parses and mounts, whatever the size of its note. */
-const MAX_PREVIEW_LENGTH = 2_000;
-const MAX_PREVIEW_BLOCK_COUNT = 60;
+/** Each block mounts a few views, and even a short note can hold hundreds of blocks. */
+const MAX_BLOCK_COUNT = 60;
 
 interface NotePreview {
   blocks: NoteBlock[];
   isTruncated: boolean;
 }
 
-/** Cuts at a line break if there is one, because a cut inside a line can leave raw syntax. */
-function truncateNote(note: string): string {
-  if (note.length <= MAX_PREVIEW_LENGTH) return note;
-  const start = note.slice(0, MAX_PREVIEW_LENGTH);
-  const end = [start.lastIndexOf('\n'), start.lastIndexOf(' ')].find(
-    index => index > MAX_PREVIEW_LENGTH / 2,
-  );
-  return start.slice(0, end).replace(/[\uD800-\uDBFF]$/, '');
-}
-
 export function createNotePreview(note: string): NotePreview {
-  if (note === '') return { blocks: [], isTruncated: false };
-  const blocks = parseNote(truncateNote(note));
+  const start = truncateMarkdown(note);
+  const blocks = parseNote(start);
   return {
-    blocks: blocks.slice(0, MAX_PREVIEW_BLOCK_COUNT),
-    isTruncated: note.length > MAX_PREVIEW_LENGTH || blocks.length > MAX_PREVIEW_BLOCK_COUNT,
+    blocks: blocks.slice(0, MAX_BLOCK_COUNT),
+    isTruncated: start !== note || blocks.length > MAX_BLOCK_COUNT,
   };
 }

@@ -1,8 +1,11 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { getPlainText } from '../../markdown';
+import { StyleSheet } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { sizes, spacing, typography } from '../../theme';
+import { LONG_PRESS_MS } from '../../taskRows/longPress';
+import { getShownTask, selectRecentTicks } from '../../taskRows/taskRowsSlice';
+import { getPlainTitle } from '../../taskRows/taskTitle';
+import { toggleRow } from '../../taskRows/toggleRow';
+import { sizes, spacing, useIsLargeText } from '../../theme';
 import type { Task } from '../../vault/types';
 import { AppPressable } from '../AppPressable';
 import { CardItem } from '../Card';
@@ -11,14 +14,15 @@ import { StatusCircle } from '../StatusCircle';
 import { RowExit } from './RowExit';
 import { RowHighlight } from './RowHighlight';
 import { SwipeableRow } from './SwipeableRow';
-import { selectRecentTicks } from '../../taskRows/taskRowsSlice';
 import { TaskSummary } from './TaskSummary';
-import { toggleRow } from '../../taskRows/toggleRow';
+import { useFirstLineHeight } from './useFirstLineHeight';
+import { useRowPress } from './useRowPress';
 import { useTaskActions, type RowAction } from './useTaskActions';
 
 /** Deeper subtasks share this indentation, so that their text keeps a readable width. */
 const MAX_INDENT_DEPTH = 3;
 const INDENT_WIDTH = sizes.statusCircle + spacing.md;
+const LARGE_TEXT_INDENT_WIDTH = spacing.lg;
 
 export interface TaskRowProps {
   task: Task;
@@ -30,6 +34,8 @@ export interface TaskRowProps {
   caption?: string;
   isNoteVisible?: boolean;
   isHighlighted?: boolean;
+  /** The row is under a Today heading, which a "Today" chip would repeat. */
+  isTodayChipHidden?: boolean;
   /** The list drops completed tasks, so the row slides out after its tick. */
   isHiddenWhenDone?: boolean;
   /** VoiceOver actions besides Flag, Move and Delete. */
@@ -45,20 +51,20 @@ export const TaskRow = memo(function TaskRow({
   caption,
   isNoteVisible = false,
   isHighlighted = false,
+  isTodayChipHidden = false,
   isHiddenWhenDone = false,
   extraActions = [],
   onLongPress,
 }: TaskRowProps) {
   const dispatch = useAppDispatch();
-  const { fontScale } = useWindowDimensions();
+  const firstLineHeight = useFirstLineHeight();
   const actions = useTaskActions(task);
+  const pressProps = useRowPress(task, onLongPress);
   const tick = useAppSelector(state => selectRecentTicks(state)[task.id]);
-  const shownTask = tick?.isRepeating ? { ...tick.task, done: true } : task;
-  const hasNote = isNoteVisible && (shownTask.note !== '' || shownTask.images.length > 0);
-  const indent = Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH;
+  const shownTask = getShownTask(task, tick);
+  const indentWidth = useIsLargeText() ? LARGE_TEXT_INDENT_WIDTH : INDENT_WIDTH;
+  const indent = Math.min(depth, MAX_INDENT_DEPTH) * indentWidth;
   const textInset = sizes.rowTextInset + indent;
-  // Centres the circle on the first line of text at any text size.
-  const checkboxHeight = sizes.row + typography.body.lineHeight * (fontScale - 1);
 
   return (
     <CardItem isFirst={isFirst} isLast={isLast} separatorInset={textInset}>
@@ -68,23 +74,31 @@ export const TaskRow = memo(function TaskRow({
           <AppPressable
             role="checkbox"
             aria-checked={shownTask.done}
-            aria-label={getPlainText(task.text)}
+            aria-label={getPlainTitle(task.text)}
             accessibilityHint={shownTask.done ? 'Reopens the task' : 'Ticks the task off'}
+            delayLongPress={LONG_PRESS_MS}
+            onLongPress={onLongPress}
             onPress={() => void dispatch(toggleRow(task))}
-            style={[styles.checkbox, { left: indent, height: checkboxHeight }]}
+            style={[styles.checkbox, { left: indent, height: firstLineHeight }]}
           >
             <StatusCircle isDone={shownTask.done} />
           </AppPressable>
           <TaskSummary
             task={shownTask}
             caption={caption}
+            isTodayChipHidden={isTodayChipHidden}
             textInset={textInset}
-            isAboveNote={hasNote}
             actions={[...actions, ...extraActions]}
-            onLongPress={onLongPress}
+            pressProps={pressProps}
           />
           {/* On iOS a scroll view inside a pressable does not scroll, so the note is a sibling. */}
-          {hasNote && <NoteBox task={shownTask} style={[styles.note, { marginLeft: textInset }]} />}
+          {isNoteVisible && (
+            <NoteBox
+              task={shownTask}
+              pressProps={pressProps}
+              style={[styles.note, { marginLeft: textInset }]}
+            />
+          )}
         </SwipeableRow>
       </RowExit>
     </CardItem>
@@ -99,5 +113,5 @@ const styles = StyleSheet.create({
     width: sizes.rowTextInset,
     paddingLeft: spacing.lg,
   },
-  note: { marginRight: spacing.lg, marginBottom: spacing.md },
+  note: { marginTop: -spacing.xs, marginRight: spacing.lg, marginBottom: spacing.md },
 });

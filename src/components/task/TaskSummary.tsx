@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { getPlainText, parseInline } from '../../markdown';
-import { useAppStore } from '../../store/hooks';
+import { getTitleMarkdown } from '../../taskRows/taskTitle';
 import { sizes, spacing, typography } from '../../theme';
 import type { Task } from '../../vault/types';
 import { AppPressable } from '../AppPressable';
@@ -13,22 +12,20 @@ import { FlagChip } from '../FlagChip';
 import { FLAG_APPEARANCES } from '../flags';
 import { InlineMarkdown } from '../notes/InlineMarkdown';
 import { useOpenLink } from '../notes/useOpenLink';
-import { swipeDismissed } from '../../taskRows/taskRowsSlice';
+import type { RowPressProps } from './useRowPress';
 import type { RowAction } from './useTaskActions';
 
-/** Keeps a row from flashing when a scroll starts on it. */
-const PRESS_DELAY_MS = 80;
-/** With the press delay, this ends just before the list's drag gesture takes over the touch. */
-const LONG_PRESS_DELAY_MS = 210;
+/** Task detail shows the rest. */
+const MAX_LINE_COUNT = 12;
 const TEXT_PADDING = (sizes.row - typography.body.lineHeight) / 2;
 
 interface TaskSummaryProps {
   task: Task;
   caption?: string;
+  isTodayChipHidden: boolean;
   textInset: number;
-  isAboveNote: boolean;
   actions: RowAction[];
-  onLongPress?: () => void;
+  pressProps: RowPressProps;
 }
 
 /**
@@ -38,19 +35,19 @@ interface TaskSummaryProps {
 export function TaskSummary({
   task,
   caption,
+  isTodayChipHidden,
   textInset,
-  isAboveNote,
   actions,
-  onLongPress,
+  pressProps,
 }: TaskSummaryProps) {
-  const navigation = useNavigation();
-  const store = useAppStore();
   const currentDate = useCurrentDate();
   const openLink = useOpenLink();
-  const { id, fileId, text, done, flag, dueDate } = task;
+  const { done, flag } = task;
+  const text = getTitleMarkdown(task.text);
+  const dueDate = isTodayChipHidden && task.dueDate === currentDate ? null : task.dueDate;
   const details = [
     flag !== 'none' && FLAG_APPEARANCES[flag].label,
-    dueDate !== null && formatDueDate(dueDate, currentDate),
+    dueDate !== null && formatDueDate(dueDate, currentDate, done),
     caption,
   ].filter(Boolean);
   // VoiceOver reads the row as one element, so it cannot focus the links in the text.
@@ -61,13 +58,6 @@ export function TaskSummary({
   );
   const allActions = [...actions, ...linkActions];
 
-  function openTask() {
-    const { swipedTaskId } = store.getState().taskRows;
-    if (swipedTaskId === null) navigation.navigate('TaskDetail', { taskId: id, fileId });
-    // As in iOS's lists, a tap on another row only closes the swiped one.
-    else if (swipedTaskId !== id) store.dispatch(swipeDismissed());
-  }
-
   return (
     <AppPressable
       aria-label={[getPlainText(text), ...details].join(', ')}
@@ -77,27 +67,20 @@ export function TaskSummary({
         allActions.find(action => action.name === nativeEvent.actionName)?.run()
       }
       feedback="highlight"
-      unstable_pressDelay={PRESS_DELAY_MS}
-      delayLongPress={LONG_PRESS_DELAY_MS}
-      onPress={openTask}
-      onLongPress={onLongPress}
-      style={[
-        styles.summary,
-        { paddingLeft: textInset },
-        details.length > 0 && styles.withDetails,
-        isAboveNote && styles.aboveNote,
-      ]}
+      {...pressProps}
+      style={[styles.summary, { paddingLeft: textInset }, details.length > 0 && styles.withDetails]}
     >
       <InlineMarkdown
         text={text}
         variant="body"
         color={done ? 'textMuted' : 'textPrimary'}
         isStruck={done}
+        numberOfLines={MAX_LINE_COUNT}
       />
       {details.length > 0 && (
         <View style={styles.details}>
           <FlagChip flag={flag} />
-          {dueDate !== null && <DueDateChip dueDate={dueDate} />}
+          {dueDate !== null && <DueDateChip dueDate={dueDate} isDone={done} />}
           {caption !== undefined && (
             <AppText variant="footnote" color="textMuted" numberOfLines={1} style={styles.caption}>
               {caption}
@@ -116,7 +99,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
   },
   withDetails: { paddingBottom: spacing.md },
-  aboveNote: { paddingBottom: spacing.sm },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

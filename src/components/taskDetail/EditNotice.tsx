@@ -6,13 +6,13 @@ import { formatLongDate } from '../../taskDetail/formatLongDate';
 import type { EditableField } from '../../taskDetail/unsavedEdit';
 import type { EditedTask } from '../../taskDetail/useEditedTask';
 import { spacing } from '../../theme';
+import { quoteExcerpt } from '../../utils/quoteExcerpt';
 import { CONFLICT_MESSAGE, getFailureMessage } from '../../vault/failureMessages';
 import { selectFileTitle } from '../../vault/selectors';
 import type { Task } from '../../vault/types';
 import { isConflict } from '../../vault/writeFailure';
 import { FLAG_APPEARANCES } from '../flags';
 import { Notice } from '../Notice';
-import { quoteExcerpt } from '../../taskDetail/quoteExcerpt';
 
 const MAX_EXCERPT_LENGTH = 280;
 

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TASK_FLAGS, type TaskFlag } from '../../markdown';
 import { spacing } from '../../theme';
+import { Card } from '../Card';
 import { FLAG_APPEARANCES } from '../flags';
 import { PillButton } from '../Pill';
 
@@ -8,12 +9,12 @@ const CHOICES: TaskFlag[] = ['none', ...TASK_FLAGS];
 
 interface FlagChoicesProps {
   flag: TaskFlag;
-  onChange: (flag: TaskFlag) => void;
+  onSelect: (flag: TaskFlag) => void;
 }
 
-export function FlagChoices({ flag, onChange }: FlagChoicesProps) {
+export function FlagChoices({ flag, onSelect }: FlagChoicesProps) {
   return (
-    <View role="radiogroup" aria-label="Flag" style={styles.choices}>
+    <Card role="radiogroup" aria-label="Flag" style={styles.choices}>
       {CHOICES.map(choice => (
         <PillButton
           key={choice}
@@ -21,13 +22,19 @@ export function FlagChoices({ flag, onChange }: FlagChoicesProps) {
           role="radio"
           hint={choice === 'none' ? 'Takes the flag off the task' : 'Gives the task this flag'}
           isSelected={choice === flag}
-          onPress={() => onChange(choice)}
+          onPress={() => onSelect(choice)}
         />
       ))}
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
 });

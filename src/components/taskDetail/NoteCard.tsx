@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { FieldDictation } from '../../dictation/useFieldDictation';
-import { findImages } from '../../markdown/references';
+import { findImages } from '../../markdown';
 import { sizes, spacing, typography } from '../../theme';
 import type { Task } from '../../vault/types';
 import { AppTextInput } from '../AppTextInput';

@@ -6,10 +6,11 @@ import {
 } from 'react-native-keyboard-controller';
 import { useFieldDictation } from '../../dictation/useFieldDictation';
 import { useScrollContentStyle } from '../../hooks/useScreenInsets';
-import { toggleTask } from '../../reward/toggleTask';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { EditedTask } from '../../taskDetail/useEditedTask';
 import { useTaskCommands } from '../../taskDetail/useTaskCommands';
+import { getShownTask, selectRecentTicks } from '../../taskRows/taskRowsSlice';
+import { toggleRow } from '../../taskRows/toggleRow';
 import { sizes, spacing } from '../../theme';
 import { getFailureMessage } from '../../vault/failureMessages';
 import type { Task } from '../../vault/types';
@@ -29,6 +30,7 @@ const KEYBOARD_CLEARANCE = sizes.touchTarget + spacing.xl;
 export function TaskForm({ editedTask, values }: { editedTask: EditedTask; values: Task }) {
   const { currentTask, failure, isFilePending, isSaving, applyChanges } = editedTask;
   const dispatch = useAppDispatch();
+  const tick = useAppSelector(state => selectRecentTicks(state)[values.id]);
   const contentStyle = useScrollContentStyle();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
 
@@ -63,18 +65,16 @@ export function TaskForm({ editedTask, values }: { editedTask: EditedTask; value
       <EditNotice editedTask={editedTask} onAddAsNew={() => commands.saveAndClose('addAsNew')} />
       <TextCard
         dictation={textDictation}
-        isDone={values.done}
+        isDone={getShownTask(values, tick).done}
         errorMessage={failure?.reason === 'emptyText' ? getFailureMessage('emptyText', '') : null}
-        onToggle={currentTask && (() => void dispatch(toggleTask(currentTask)))}
+        onToggle={currentTask && (() => void dispatch(toggleRow(currentTask)))}
       />
       <SectionLabel>Note</SectionLabel>
       <NoteCard dictation={noteDictation} values={values} isEdited={editedTask.hasUnsavedEdit} />
       <SectionLabel>Due date</SectionLabel>
       <DueDateCard dueDate={values.dueDate} onChange={dueDate => applyChanges({ dueDate })} />
       <SectionLabel>Flag</SectionLabel>
-      <Card style={styles.flags}>
-        <FlagChoices flag={values.flag} onChange={flag => applyChanges({ flag })} />
-      </Card>
+      <FlagChoices flag={values.flag} onSelect={flag => applyChanges({ flag })} />
       {currentTask && (
         <Card style={styles.actions}>
           <PressableRow
@@ -98,6 +98,5 @@ export function TaskForm({ editedTask, values }: { editedTask: EditedTask; value
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.xs },
-  flags: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   actions: { marginTop: spacing.xl - spacing.xs },
 });

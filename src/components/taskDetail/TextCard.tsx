@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { FieldDictation } from '../../dictation/useFieldDictation';
 import { sizes, spacing, typography } from '../../theme';
+import { announceMessage } from '../../utils/announceMessage';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
 import { AppTextInput } from '../AppTextInput';
@@ -20,7 +21,7 @@ interface TextCardProps {
 
 export function TextCard({ dictation, isDone, errorMessage, onToggle }: TextCardProps) {
   useEffect(() => {
-    if (errorMessage !== null) AccessibilityInfo.announceForAccessibility(errorMessage);
+    if (errorMessage !== null) announceMessage(errorMessage);
   }, [errorMessage]);
 
   return (
