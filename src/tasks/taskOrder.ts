@@ -1,4 +1,4 @@
-import BTree from 'sorted-btree';
+import BTree, { simpleComparator } from 'sorted-btree';
 import type { FilterMode } from '../store/settingsSlice';
 import { isFileListed } from '../vault/fileFilter';
 import { diffFileIndexes, EMPTY_FILE_INDEX, type FileIndex } from '../vault/fileIndex';
@@ -65,7 +65,9 @@ export async function updateTaskOrder(
   const baseOrder = isReusable ? previousOrder : null;
   if (baseOrder?.index === input.index) return baseOrder;
 
-  const groups = createGroups(group => baseOrder?.groups[group].clone() ?? new BTree());
+  const groups = createGroups(
+    group => baseOrder?.groups[group].clone() ?? new BTree<string, TaskEntry>([], simpleComparator),
+  );
   const differences = diffFileIndexes(baseOrder?.index ?? EMPTY_FILE_INDEX, input.index);
   let entryCount = 0;
   for (const { previousFile, file } of differences) {

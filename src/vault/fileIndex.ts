@@ -1,7 +1,7 @@
 import { hashText } from '../utils/hashText';
 import type { VaultFile } from './types';
 
-const SHARD_COUNT = 512;
+const SHARD_COUNT = 2048;
 
 /**
  * An immutable collection of files, sharded by the hash of their id. An update copies one shard

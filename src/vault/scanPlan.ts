@@ -1,8 +1,8 @@
-import { MAX_FILE_BYTES, type FileEntry } from '../services/fileSystem';
-import type { VaultListing } from './listVault';
-import { isInsideAnyDirectory } from './paths';
+import { MAX_FILE_BYTES, type FileEntry, type VaultFileSystem } from '../services/fileSystem';
+import { forEachListingPage } from './forEachListingPage';
+import { getFileId, isImagePath, isInsideAnyDirectory, isMarkdownPath } from './paths';
 import type { VaultFile } from './types';
-import { createUnavailableFile, getStat } from './vaultFile';
+import { createUnavailableFile, getStat, type UnavailableCause } from './vaultFile';
 
 /** Together they bound the parsing that one batch does without yielding to the screen. */
 const MAX_BATCH_FILE_COUNT = 64;
@@ -16,6 +16,8 @@ export interface ScanPlan {
   removedFileIds: string[];
   pathsToDownload: string[];
   hasPendingDownloads: boolean;
+  images: FileEntry[];
+  unreadableDirectoryPaths: string[];
 }
 
 function isUpToDate(file: VaultFile, entry: FileEntry, filterTag: string): boolean {
@@ -29,44 +31,64 @@ function isUpToDate(file: VaultFile, entry: FileEntry, filterTag: string): boole
   return file.errorCode === 'invalidUtf8' || file.errorCode === 'tooLarge';
 }
 
-export function planScan(
-  listing: VaultListing,
+function planNote(
+  plan: ScanPlan,
+  entry: FileEntry,
+  knownFile: VaultFile | undefined,
+  filterTag: string,
+): void {
+  const { path, downloadStatus } = entry;
+  if (downloadStatus === 'downloaded' && knownFile && isUpToDate(knownFile, entry, filterTag))
+    return;
+  const markUnavailable = (cause: UnavailableCause) =>
+    plan.unavailableFiles.push(
+      createUnavailableFile({ path, stat: getStat(entry) }, cause, knownFile),
+    );
+
+  if (entry.byteCount > MAX_FILE_BYTES) {
+    markUnavailable({ status: 'unreadable', errorCode: 'tooLarge' });
+  } else if (downloadStatus === 'downloaded') {
+    plan.entriesToRead.push(entry);
+  } else {
+    const status = downloadStatus === 'downloadFailed' ? 'downloadFailed' : 'downloading';
+    if (status === 'downloading') plan.hasPendingDownloads = true;
+    if (downloadStatus === 'notDownloaded') plan.pathsToDownload.push(path);
+    if (knownFile?.status !== status) markUnavailable({ status });
+  }
+}
+
+/** Lists the vault and compares it with `knownFiles`, reading no file. */
+export async function planScan(
+  fileSystem: VaultFileSystem,
   knownFiles: Map<string, VaultFile>,
   filterTag: string,
-): ScanPlan {
+): Promise<ScanPlan> {
   const plan: ScanPlan = {
     entriesToRead: [],
     unavailableFiles: [],
     removedFileIds: [],
     pathsToDownload: [],
     hasPendingDownloads: false,
+    images: [],
+    unreadableDirectoryPaths: [],
   };
-  listing.notesById.forEach((entry, fileId) => {
-    const knownFile = knownFiles.get(fileId);
-    const { path, downloadStatus } = entry;
-    if (downloadStatus === 'downloaded' && knownFile && isUpToDate(knownFile, entry, filterTag)) {
-      return;
-    }
-    const source = { path, stat: getStat(entry) };
-    if (entry.byteCount > MAX_FILE_BYTES) {
-      const cause = { status: 'unreadable', errorCode: 'tooLarge' } as const;
-      plan.unavailableFiles.push(createUnavailableFile(source, cause, knownFile));
-    } else if (downloadStatus === 'downloaded') {
-      plan.entriesToRead.push(entry);
-    } else {
-      const status = downloadStatus === 'downloadFailed' ? 'downloadFailed' : 'downloading';
-      if (status === 'downloading') plan.hasPendingDownloads = true;
-      if (downloadStatus === 'notDownloaded') plan.pathsToDownload.push(path);
-      if (knownFile?.status !== status) {
-        plan.unavailableFiles.push(createUnavailableFile(source, { status }, knownFile));
+  const unlistedFileIds = new Set(knownFiles.keys());
+  await forEachListingPage(fileSystem, page => {
+    plan.unreadableDirectoryPaths.push(...page.unreadableDirectoryPaths);
+    for (const entry of page.entries) {
+      if (isMarkdownPath(entry.path)) {
+        const fileId = getFileId(entry.path);
+        unlistedFileIds.delete(fileId);
+        planNote(plan, entry, knownFiles.get(fileId), filterTag);
+      } else if (isImagePath(entry.path)) {
+        plan.images.push(entry);
+        if (entry.downloadStatus === 'downloading') plan.hasPendingDownloads = true;
       }
     }
   });
-  knownFiles.forEach((_, fileId) => {
-    if (listing.notesById.has(fileId)) return;
-    if (isInsideAnyDirectory(fileId, listing.unreadableDirectoryPaths)) return;
-    plan.removedFileIds.push(fileId);
-  });
+  plan.removedFileIds = [...unlistedFileIds].filter(
+    fileId => !isInsideAnyDirectory(fileId, plan.unreadableDirectoryPaths),
+  );
   return plan;
 }
 

@@ -1,7 +1,6 @@
 import { FileSystemError, type FileEntry, type FileReadResult } from '../services/fileSystem';
 import type { AppThunk } from '../store';
 import { getAllFiles, mapFilesById, type FileIndexUpdate } from './fileIndex';
-import { listVault } from './listVault';
 import { getFileId } from './paths';
 import { createReadBatches, planScan } from './scanPlan';
 import { filesUpdated, imagesListed } from './scanReducer';
@@ -61,10 +60,9 @@ function readChangedFiles(
 function updateFromDisk(isSuperseded: () => boolean): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { fileSystem } }) => {
     const knownFiles = mapFilesById(getAllFiles(selectFileIndex(getState())));
-    const listing = await listVault(fileSystem);
+    const plan = await planScan(fileSystem, knownFiles, getState().settings.filterTag);
     if (isSuperseded()) return;
-    const plan = planScan(listing, knownFiles, getState().settings.filterTag);
-    dispatch(imagesListed(listing.images));
+    dispatch(imagesListed(plan.images));
     dispatch(publishUpdate({ files: plan.unavailableFiles }, knownFiles));
     if (plan.pathsToDownload.length > 0) {
       // A refused request must not stop the scan; the next scan repeats it.
@@ -73,14 +71,9 @@ function updateFromDisk(isSuperseded: () => boolean): AppThunk<Promise<void>> {
     await dispatch(readChangedFiles(plan.entriesToRead, knownFiles, isSuperseded));
     if (isSuperseded()) return;
     dispatch(publishUpdate({ removedFileIds: plan.removedFileIds }, knownFiles));
+    const { unreadableDirectoryPaths, hasPendingDownloads } = plan;
     dispatch(
-      scanCompleted({
-        lastScanAt: Date.now(),
-        unreadableDirectoryPaths: listing.unreadableDirectoryPaths,
-        hasPendingDownloads:
-          plan.hasPendingDownloads ||
-          listing.images.some(image => image.downloadStatus === 'downloading'),
-      }),
+      scanCompleted({ lastScanAt: Date.now(), unreadableDirectoryPaths, hasPendingDownloads }),
     );
   };
 }

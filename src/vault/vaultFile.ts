@@ -9,7 +9,7 @@ interface FileSource {
   stat: FileStat | null;
 }
 
-interface UnavailableCause {
+export interface UnavailableCause {
   status: Exclude<FileStatus, 'ready'>;
   errorCode?: FileErrorCode;
 }
