@@ -57,10 +57,38 @@ test('events of the user are never touched', async () => {
   const events = [
     { ...event, id: 'web', url: 'https://example.com' },
     { ...event, id: 'list', url: 'tickjot://task?file=a.md' },
+    { ...event, id: 'task', url: 'tickjot://task?file=a.md&task=1' },
   ];
   const app = await startMirror(undefined, { calendar: createFakeCalendarStore({ events }) });
   await app.run(turnOff);
   expect(app.calendar.getEvents()).toEqual(events);
+});
+
+describe('in a calendar that is shared with another user of the app', () => {
+  async function startBothMirrors() {
+    const otherApp = await startMirror({ 'a.md': `${TAGGED}- [ ] Walk dog 📅 2027-01-20\n` });
+    otherApp.stop();
+    return startMirror(undefined, { calendar: otherApp.calendar });
+  }
+
+  test('their events survive a reconciliation', async () => {
+    const app = await startBothMirrors();
+    expect(app.getEventLabels()).toEqual([BANK_EVENT, '2027-01-20 Walk dog']);
+  });
+
+  test('their events survive turning the mirror off', async () => {
+    const app = await startBothMirrors();
+    await app.run(turnOff);
+    expect(app.getEventLabels()).toEqual(['2027-01-20 Walk dog']);
+  });
+});
+
+test('after a reinstall, a tick removes the event that the earlier install created', async () => {
+  const { calendar, stop } = await startMirror();
+  stop();
+  const app = await startMirror(undefined, { calendar });
+  await tickBank(app);
+  expect(app.getEventLabels()).toEqual([]);
 });
 
 test('choosing another calendar moves the events', async () => {

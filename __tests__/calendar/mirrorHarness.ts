@@ -5,7 +5,8 @@ import { createTestStore, launchStore, TAGGED } from '../support/createTestStore
 
 export const BANK = `${TAGGED}- [ ] Call bank 📅 2027-01-14\n`;
 
-export const settle = () => jest.advanceTimersByTimeAsync(0);
+/** Long enough for the zero-delay timers between the slices of a large reconciliation. */
+export const settle = () => jest.advanceTimersByTimeAsync(100);
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 11) }));
 afterEach(() => jest.useRealTimers());

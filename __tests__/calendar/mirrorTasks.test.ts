@@ -146,6 +146,14 @@ describe('among 1,000 dated tasks', () => {
     expect([app.calendar.getEvents().length, countWrites()]).toEqual([1000, 0]);
   });
 
+  test('a full reconciliation lets a timer run before it ends', async () => {
+    const app = await startLargeMirror();
+    const countWrites = app.spyOnWrites();
+    const timerWriteCount = new Promise(resolve => setTimeout(() => resolve(countWrites()), 0));
+    await app.run(settingsChanged({ calendarId: 'work' }));
+    expect([await timerWriteCount, countWrites()]).toEqual([0, 2000]);
+  });
+
   test('a rescan that finds no change lists no events', async () => {
     const app = await startLargeMirror();
     const listEvents = jest.spyOn(app.calendar, 'listEvents');

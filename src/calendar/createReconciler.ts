@@ -1,18 +1,17 @@
 import type { Services } from '../services';
 import type { AppStore, RootState } from '../store';
 import { settingsChanged } from '../store/settingsSlice';
-import { splitIntoBatches } from '../utils/splitIntoBatches';
+import { forEachInSlices } from '../utils/forEachInSlices';
 import { diffFileIndexes, getAllFiles, type FileIndex } from '../vault/fileIndex';
 import { selectFileIndex, selectHasVaultAccess } from '../vault/selectors';
 import { createEventCache, type EventCache } from './eventCache';
+import { loadInstallationId } from './eventUrls';
 import { createEventYears } from './eventYears';
 import { disableMirror } from './mirrorSettings';
-import { planEvents, selectMirroredTasks } from './planEvents';
+import { planEvents, selectMirroredTasks, type DatedTask } from './planEvents';
 
 /** Always listed, to find an event that the user moved or that an earlier install created. */
 const NEARBY_YEAR_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
-/** Bounds the planning between two calendar writes, which yield to the screen. */
-const FILE_BATCH_SIZE = 500;
 
 /** `skipped`: a later state change requests the work. `stale`: the events must be listed again. */
 type Outcome = 'reconciled' | 'skipped' | 'stale';
@@ -43,27 +42,31 @@ export function createReconciler(store: AppStore, { calendar, storage }: Service
   let baseline: Baseline | null = null;
 
   async function listEvents(): Promise<EventCache> {
-    const cache = createEventCache(calendar);
+    const cache = createEventCache(calendar, await loadInstallationId(storage));
     await cache.listEvents(await eventYears.getDateRanges());
     return cache;
   }
 
   async function updateFiles(
     state: RootState,
-    fileIds: string[],
+    fileIds: Iterable<string>,
     { cache, calendarId }: Pick<Baseline, 'cache' | 'calendarId'>,
   ): Promise<Outcome> {
-    let outcome: Outcome = 'reconciled';
-    for (const batch of splitIntoBatches(fileIds, FILE_BATCH_SIZE)) {
-      const tasksByFileId = new Map(batch.map(id => [id, selectMirroredTasks(state, id)]));
-      const tasks = batch.flatMap(fileId => tasksByFileId.get(fileId) ?? []);
-      const years = tasks.map(({ dueDate }) => Number(dueDate.slice(0, 4)));
-      await cache.listEvents(await eventYears.addYears(years));
-      const knownFileIds = batch.filter(fileId => tasksByFileId.get(fileId) !== null);
-      const events = knownFileIds.flatMap(fileId => cache.getEvents(fileId));
-      if (!(await cache.applyPlan(planEvents(tasks, events, calendarId)))) outcome = 'stale';
-    }
-    return outcome;
+    const knownFileIds: string[] = [];
+    const tasks: DatedTask[] = [];
+    await forEachInSlices(fileIds, fileId => {
+      const fileTasks = selectMirroredTasks(state, fileId);
+      if (fileTasks === null) return;
+      knownFileIds.push(fileId);
+      for (const task of fileTasks) tasks.push(task);
+    });
+
+    const years = new Set<number>();
+    await forEachInSlices(tasks, ({ dueDate }) => years.add(Number(dueDate.slice(0, 4))));
+    await cache.listEvents(await eventYears.addYears([...years]));
+
+    const plan = await planEvents(tasks, cache.getEvents(knownFileIds), calendarId);
+    return (await cache.applyPlan(plan)) ? 'reconciled' : 'stale';
   }
 
   async function updateEditedFiles(state: RootState, previous: Baseline): Promise<Outcome> {
@@ -88,16 +91,16 @@ export function createReconciler(store: AppStore, { calendar, storage }: Service
     const calendarId = calendars.find(({ id }) => id === state.settings.calendarId)?.id;
     if (calendarId === undefined) {
       // A full sync gives a calendar a new id, which its events reveal.
-      const newId = cache.getAllEvents()[0]?.calendarId;
+      const newId = (await cache.findOwnEvents())[0]?.calendarId;
       if (newId === undefined) store.dispatch(disableMirror('calendarMissing'));
       else store.dispatch(settingsChanged({ calendarId: newId }));
       return 'skipped';
     }
 
     const index = selectFileIndex(state);
-    const filesWithTasks = getAllFiles(index).filter(file => file.openCount > 0);
-    const fileIds = new Set([...filesWithTasks.map(file => file.id), ...cache.getFileIds()]);
-    const outcome = await updateFiles(state, [...fileIds], { cache, calendarId });
+    const fileIds = new Set(cache.getFileIds());
+    for (const file of getAllFiles(index)) if (file.openCount > 0) fileIds.add(file.id);
+    const outcome = await updateFiles(state, fileIds, { cache, calendarId });
     if (outcome === 'reconciled') baseline = { listingKey, calendarId, cache, index };
     return outcome;
   }
@@ -107,7 +110,7 @@ export function createReconciler(store: AppStore, { calendar, storage }: Service
     // The years stay recorded, so the events are removed once access is granted again.
     if ((await calendar.getPermission()) !== 'granted') return 'skipped';
     const cache = await listEvents();
-    const plan = { eventsToCreate: [], eventsToDelete: cache.getAllEvents() };
+    const plan = { eventsToCreate: [], eventsToDelete: await cache.findOwnEvents() };
     if (!(await cache.applyPlan(plan))) return 'stale';
     await eventYears.clearYears();
     return 'reconciled';

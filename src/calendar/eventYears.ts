@@ -6,9 +6,8 @@ const STORAGE_KEY = 'calendarEventYears';
 export type DateRange = Pick<CalendarEventQuery, 'startDate' | 'endDate'>;
 
 /**
- * The years in which mirrored events may exist; empty once all events have been removed. It is the
- * mirror's only persistent state, and bypasses redux-persist because a year must be in storage
- * before its first event is created.
+ * The years in which mirrored events may exist; empty once all events have been removed. It
+ * bypasses redux-persist because a year must be in storage before its first event is created.
  */
 export interface EventYears {
   /** One range for each run of consecutive years. */

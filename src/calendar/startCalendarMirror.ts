@@ -26,8 +26,9 @@ export function startCalendarMirror(store: AppStore, services: Services): Unsubs
       if (outcome === 'reconciled') hasReportedFailure = false;
       if (outcome === 'reconciled' || outcome === 'skipped') return;
     }
-    if (!hasReportedFailure)
+    if (!hasReportedFailure) {
       store.dispatch(toastShown({ message: FAILURE_MESSAGE, kind: 'error' }));
+    }
     hasReportedFailure = true;
     job.requestAfter(RETRY_DELAY_MS);
   });
