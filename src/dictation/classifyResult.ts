@@ -78,7 +78,5 @@ export function isCumulative(committedText: string, previousText: string, text: 
   const headShare = getRepeatedShare(committedWords, words.slice(0, committedWords.length));
   const tailShare = getRepeatedShare(previousWords, words.slice(committedWords.length));
   const revisionShare = getRepeatedShare(previousWords, words.slice(0, previousWords.length));
-  return (
-    headShare > MIN_REVISION_SHARE && tailShare >= Math.max(MIN_REVISION_SHARE, revisionShare)
-  );
+  return headShare > MIN_REVISION_SHARE && tailShare >= Math.max(MIN_REVISION_SHARE, revisionShare);
 }

@@ -170,8 +170,12 @@ export function createRecorder({ speech, announce, onPermissionChange }: Recorde
     await speech.startRecording({ recordingId: recording.id, contextualStrings });
   }
 
-  function startRecording(client: RecordingClient): RecordingHandle {
+  function abortLatestRecording() {
     if (latest) abortRecording(latest);
+  }
+
+  function startRecording(client: RecordingClient): RecordingHandle {
+    abortLatestRecording();
     const recording: Recording = {
       id: (latest?.id ?? 0) + 1,
       client,
@@ -186,5 +190,5 @@ export function createRecorder({ speech, announce, onPermissionChange }: Recorde
     return { stop: () => stopRecording(recording), abort: () => abortRecording(recording) };
   }
 
-  return { startRecording };
+  return { startRecording, abortLatestRecording };
 }

@@ -14,6 +14,7 @@ import { TargetPicker } from '../components/capture/TargetPicker';
 import { STATUS_LABELS } from '../components/dictation/statusLabels';
 import { SheetHeader } from '../components/SheetHeader';
 import { getSpeechKind } from '../dictation/commands';
+import { useRecorder } from '../dictation/DictationProvider';
 import { useDraftField } from '../dictation/useDraftField';
 import type { ScreenProps } from '../navigation/types';
 import { useServices } from '../services/ServicesContext';
@@ -34,6 +35,10 @@ export function CaptureScreen({ navigation }: ScreenProps<'Capture'>) {
   const hasVoiceCommands =
     dictation.isAvailable && getSpeechKind(speech.getLocale()) === 'englishSpeech';
 
+  // The late final result of a sheet that was just closed would repeat its drafts in this one.
+  const recorder = useRecorder();
+  useLayoutEffect(() => recorder.abortLatestRecording(), [recorder]);
+
   // A finished recording and pasted lines become drafts, which can be edited one by one.
   const isComposerFinished =
     !dictation.isActive && (composer.inputKind !== 'typed' || composer.text.includes('\n'));
@@ -42,11 +47,12 @@ export function CaptureScreen({ navigation }: ScreenProps<'Capture'>) {
   }, [dispatch, isComposerFinished]);
 
   async function saveDrafts() {
-    // The toast of a failed write would otherwise cover the row above the keyboard.
-    Keyboard.dismiss();
     await dictation.stop();
     const isSaved = await dispatch(saveCaptureDrafts());
-    if (isSaved && navigation.isFocused()) navigation.goBack();
+    // The failure's toast would cover the row above the keyboard. An earlier dismissal would
+    // accept a pending autocorrection, which puts the saved text back into the composer.
+    if (!isSaved) Keyboard.dismiss();
+    else if (navigation.isFocused()) navigation.goBack();
   }
 
   function submitComposer() {

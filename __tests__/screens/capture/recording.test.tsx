@@ -125,6 +125,15 @@ describe('starting and stopping', () => {
     expect(getDraftTexts()).toEqual(['Buy milk']);
   });
 
+  test('ignores a late result of a sheet that was closed and opened again', async () => {
+    const { speech, recordingId } = await startManualRecording();
+    await act(() => speech.emitResult('Buy milk'));
+    await pressButton('Close');
+    await pressButton('Add task');
+    await act(() => speech.emitEvent(createResultEvent(recordingId, 'Buy milk.')));
+    expect(getDraftTexts()).toEqual(['Buy milk']);
+  });
+
   test('does not listen when the start event follows a stop', async () => {
     const { speech, recordingId } = await startManualRecording();
     await pressButton('Stop dictation');

@@ -84,7 +84,7 @@ describe('permission', () => {
   test('the notice opens the system settings', async () => {
     const { links } = await openCaptureSheet(withPermission({ status: 'denied' }));
     const openSystemSettings = jest.spyOn(links, 'openSystemSettings');
-    await pressButton('Open Settings');
+    await pressButton('Open iPhone Settings');
     expect(openSystemSettings).toHaveBeenCalledTimes(1);
   });
 

@@ -6,16 +6,18 @@ import { Notice } from '../Notice';
 const NOTICES: Record<SpeechErrorCode, { title: string; message: string }> = {
   permissionDenied: {
     title: 'Tickjot can’t use the microphone',
-    message: 'You can still type. To dictate, allow Microphone and Speech Recognition in Settings.',
+    message:
+      'You can still type. To dictate, allow Microphone and Speech Recognition in iPhone Settings.',
   },
   dictationDisabled: {
     title: 'Dictation is off on this iPhone',
-    message: 'Turn on Enable Dictation in Settings › General › Keyboard, then tap the mic again.',
+    message:
+      'Turn on Enable Dictation in iPhone Settings › General › Keyboard, then tap the mic again.',
   },
   languageUnavailable: {
     title: 'Your language isn’t available offline',
     message:
-      'Add it under Dictation in Settings › General › Keyboard, or type for now. Tickjot never sends your voice away.',
+      'Add it under Dictation in iPhone Settings › General › Keyboard, or type for now. Tickjot never sends your voice away.',
   },
   noSpeech: {
     title: 'Didn’t hear anything',
@@ -48,8 +50,8 @@ export function DictationNotice({ code, style }: DictationNoticeProps) {
   const { links } = useServices();
   // iOS can open only the app's own page of Settings, which holds the two permissions.
   const settingsAction = {
-    label: 'Open Settings',
-    hint: 'Opens Tickjot’s permissions in the Settings app',
+    label: 'Open iPhone Settings',
+    hint: 'Opens Tickjot’s permissions',
     onPress: () => void links.openSystemSettings(),
   };
   return (
