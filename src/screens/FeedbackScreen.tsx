@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
@@ -11,13 +10,14 @@ import { useScrollContentStyle } from '../hooks/useScreenInsets';
 import type { ScreenProps } from '../navigation/types';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { sizes } from '../theme';
+import { announceMessage } from '../utils/announceMessage';
 
 const TITLE = 'Feedback';
 
 function FeedbackConfirmation({ onDone }: { onDone: () => void }) {
   const dispatch = useAppDispatch();
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility('Feedback sent. Thank you.');
+    announceMessage('Feedback sent. Thank you.');
     return () => void dispatch(feedbackClosed());
   }, [dispatch]);
   return (

@@ -1,7 +1,6 @@
 import { z } from '@hono/zod-openapi';
 
-// Zod and JSON Schema count code points. A TextInput's maxLength counts UTF-16 code units, of
-// which a code point has one or two, so a field with the same limit cannot exceed this one.
+// In code points, as Zod, JSON Schema and the app's character counter measure length.
 const MAX_TEXT_LENGTH = 5000;
 const MAX_DEVICE_FIELD_LENGTH = 100;
 
@@ -38,7 +37,6 @@ export function formatSubmission({ text, device, appVersion }: Submission): stri
   const deviceLine = [device && `Device: ${device}`, appVersion && `App version: ${appVersion}`]
     .filter(Boolean)
     .join(', ');
-  // Truncation at maxLength can split a surrogate pair. The user can neither see nor correct the
-  // lone surrogate, so it becomes U+FFFD instead of a 400.
+  // The user can neither see nor correct a lone surrogate, so it becomes U+FFFD instead of a 400.
   return (deviceLine ? `${text}\n${deviceLine}` : text).toWellFormed();
 }
