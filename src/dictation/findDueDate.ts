@@ -25,7 +25,7 @@ const PART_OF_TODAY = /^(?:tonight|this (?:morning|afternoon|evening))$/;
 const QUALIFIER_LEADER =
   /\b(?:before|early|late|later|sometime|deadline|weekly|monthly|(?:every|each|a|other) (?:week|month|year))\s+$/i;
 /** A statement whose meaning includes its date: "the party is on Friday", "if she can do Friday". */
-const STATEMENT_LEADER = /(?:\b(?:is|are|am|can)|['’](?:m|re))(?: \w+)?\s+$/i;
+const STATEMENT_LEADER = /(?:\b(?:is|are|I am|can (?:do|make|come))|['’](?:m|re))(?: \w+)?\s+$/i;
 
 /** Each partial result repeats every earlier phrase, and resolving them is the costliest step. */
 const resolveCachedDate = lruMemoize(resolveDate, { maxSize: 64 });

@@ -21,7 +21,7 @@ const CLAUSE_CONTINUATION =
 const SUBJECT_CONTINUATION = /^\s+(?:is|was|will|would|never)\b/i;
 
 const RANGE_CONTINUATION = new RegExp(
-  `^\\s*(?:,|[-–]|to|,? ?(?:and|or))\\s*(?:on )?(?:${NAMED_DATE}|tomorrow)\\b(?!['’])`,
+  `^\\s*(?:,|[-–]|to|,? ?(?:and|or))\\s*(?:on )?(?!sun |sat )(?:${NAMED_DATE}|tomorrow)\\b(?!['’])`,
   'i',
 );
 const DAY_RANGE_CONTINUATION = /^\s*(?:[-–]|to|and) (?:the )?\d{1,2}(?:st|nd|rd|th|\W*$)/i;

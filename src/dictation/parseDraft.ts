@@ -6,7 +6,7 @@ import { removePhrase } from './phrases';
 
 /** Captures the time of day in "remind me at 5 to leave". */
 const PREAMBLE =
-  /^(?:(?:please|okay|ok|um|uh|can you),? )*remind me(?:(?: ((?:at \d|at night|at noon|in the|this|tonight)[\w:. ]{0,12}?))?,? to\b(?! \d)|$)/i;
+  /^(?:(?:please|okay|ok|um|uh|can you),? )*remind me(?:(?: ((?:at \d|at night|at noon|in the|this (?:morning|afternoon|evening)|tonight)[\w:. ]{0,12}?))?,? to\b(?! \d)|$)/i;
 /** The bullet and open checkbox of a line that was pasted from a list. */
 const LIST_MARKER = /^[-*+•]\s+(?:\[ \]\s*)?/;
 const LEADING_PUNCTUATION = /^(?:[\s,;:!?…–—。、，]|[.-]+(?=\s|$))+/;
