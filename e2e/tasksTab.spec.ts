@@ -30,6 +30,18 @@ test.describe('with a few tasks', () => {
     await page.keyboard.press('Backspace');
     await expect(getCircle(page, 'Update the résumé')).toBeVisible();
   });
+
+  test('the search field keeps the focus when a query without results is deleted', async ({
+    page,
+  }) => {
+    await openVault(page);
+    await openTasksTab(page);
+    await getSearchField(page).pressSequentially('z');
+    await expect(page.getByText('No open task matches')).toBeVisible();
+    await page.keyboard.press('Backspace');
+    await expect(getCircle(page, 'Call bank')).toBeVisible();
+    await expect(getSearchField(page)).toBeFocused();
+  });
 });
 
 test.describe('with 25,000 tasks', () => {

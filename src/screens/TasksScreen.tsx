@@ -75,6 +75,7 @@ function OpenTaskList() {
           <TasksHeader
             todayCount={tab.todayCount}
             hasRows={tab.rows.length > 0}
+            isSearching={tab.isSearching}
             query={tab.query}
             onChangeQuery={tab.changeQuery}
           />

@@ -14,11 +14,19 @@ interface TasksHeaderProps {
   /** The number of open tasks in Today. */
   todayCount: number;
   hasRows: boolean;
+  /** The rows are search results. It lags behind `query`. */
+  isSearching: boolean;
   query: string;
   onChangeQuery: (query: string) => void;
 }
 
-export function TasksHeader({ todayCount, hasRows, query, onChangeQuery }: TasksHeaderProps) {
+export function TasksHeader({
+  todayCount,
+  hasRows,
+  isSearching,
+  query,
+  onChangeQuery,
+}: TasksHeaderProps) {
   const currentDate = useCurrentDate();
   const doneCount = useAppSelector(state => selectCompletedCount(state, currentDate));
   const totalCount = doneCount + todayCount;
@@ -31,7 +39,7 @@ export function TasksHeader({ todayCount, hasRows, query, onChangeQuery }: Tasks
       />
       <ScanProgressBar />
       {hasRows && <ScanFailedNotice subject="tasks" />}
-      {(hasRows || query !== '') && (
+      {(hasRows || isSearching || query !== '') && (
         <SearchField placeholder="Search all tasks" value={query} onChangeText={onChangeQuery} />
       )}
     </View>
