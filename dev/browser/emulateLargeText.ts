@@ -4,6 +4,7 @@ import { wrapRender } from './wrapRender';
 const FONT_SCALE = 2;
 
 function scaleText(props: TextProps): TextProps {
+  if (props.allowFontScaling === false) return props;
   const { fontSize, lineHeight } = StyleSheet.flatten([props.style]) ?? {};
   const scale = Math.min(FONT_SCALE, props.maxFontSizeMultiplier ?? FONT_SCALE);
   const scaledStyle = {
