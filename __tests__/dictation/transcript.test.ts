@@ -164,6 +164,11 @@ test.each([
     [partial('Buy milk and call Jo'), final('Call Jo')],
     'Buy milk and call Jo',
   ],
+  [
+    'appends a restart that ends with the earlier utterance',
+    [partial('Milk.'), partial('Buy milk', { receivedAt: 2000 })],
+    'Milk. Buy milk',
+  ],
   ['ignores a repeated result', [ended('Buy milk.'), final('Buy milk.')], 'Buy milk.'],
   ['ignores an empty final result', [partial('Buy milk'), final('')], 'Buy milk'],
   ['joins Japanese without a space', [ended('牛乳を買う'), partial('明日')], '牛乳を買う明日'],

@@ -66,7 +66,8 @@ export function classifyResult(previous: TimedResult, result: TimedResult): Resu
   const isLateRevision =
     !isComplete(previous) && words.length >= Math.max(previousWords.length, MIN_STABLE_WORD_COUNT);
   const minShare = isLateRevision ? MIN_REVISION_SHARE : MIN_CONTINUATION_SHARE;
-  return repeatedShare >= minShare ? 'revision' : 'restart';
+  const leadingShare = getRepeatedShare(previousWords, words.slice(0, previousWords.length));
+  return leadingShare >= minShare ? 'revision' : 'restart';
 }
 
 /** Whether `text` covers the whole recording, although earlier results had restarted. */
