@@ -1,5 +1,6 @@
 import BTree, { simpleComparator } from 'sorted-btree';
 import type { FilterMode } from '../store/settingsSlice';
+import { yieldToEventLoop } from '../utils/forEachInSlices';
 import { isFileListed } from '../vault/fileFilter';
 import { diffFileIndexes, EMPTY_FILE_INDEX, type FileIndex } from '../vault/fileIndex';
 import type { Task, VaultFile } from '../vault/types';
@@ -45,10 +46,6 @@ function* getExclusiveEntries(
     otherFile?.title === file.title ? getOpenTasks(otherFile, filterMode) : [],
   );
   for (const task of tasks) if (!sharedTasks.has(task)) yield createEntry(task);
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
 }
 
 /**
