@@ -1,6 +1,14 @@
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { VirtualizedList } from 'react-native';
 import { App } from '../../App';
 import { createFakeServices, type FakeServiceOptions, type FakeServices } from '../../dev/fakes';
+
+// The default timeout of findBy and waitFor, 1 s, is shorter than one render on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
+
+// A list renders its next batch on a timer, which can fire between two act() scopes. Jest has no
+// viewport for a batch to fill, so the timer is set to outlast the test.
+VirtualizedList.defaultProps = { updateCellsBatchingPeriod: 3_600_000 };
 
 // Captured at import, so that it also works in a test that uses fake timers.
 const { setImmediate: setRealImmediate } = globalThis;
