@@ -1,10 +1,11 @@
 import { useRef, useState } from 'react';
-import { AccessibilityInfo, FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import { PicturePage } from '../components/pictures/PicturePage';
 import { formatPosition, ViewerFooter, ViewerHeader } from '../components/pictures/ViewerBars';
 import { ZoomablePage } from '../components/pictures/ZoomablePage';
 import type { ScreenProps } from '../navigation/types';
 import { createStylesHook } from '../theme';
+import { announceMessage } from '../utils/announceMessage';
 
 /** The current page and its two neighbours, each decoded at full resolution. */
 const MOUNTED_PAGE_COUNT = 3;
@@ -21,7 +22,7 @@ export function PictureViewerScreen({ navigation, route }: ScreenProps<'PictureV
     setCurrentIndex(index);
     // An animation would report the pages that it passes as current.
     listRef.current?.scrollToIndex({ index, animated: false });
-    AccessibilityInfo.announceForAccessibility(formatPosition(index, images.length));
+    announceMessage(formatPosition(index, images.length));
   }
 
   function handleScroll(offset: number) {
@@ -50,12 +51,7 @@ export function PictureViewerScreen({ navigation, route }: ScreenProps<'PictureV
         )}
       />
       <ViewerHeader title={title} onClose={closeViewer} />
-      <ViewerFooter
-        fileId={fileId}
-        images={images}
-        index={currentIndex}
-        onSelectIndex={selectIndex}
-      />
+      <ViewerFooter index={currentIndex} imageCount={images.length} onSelectIndex={selectIndex} />
     </View>
   );
 }

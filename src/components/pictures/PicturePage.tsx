@@ -1,56 +1,7 @@
 import { Image } from 'expo-image';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useNoteImage, type UnavailableImageStatus } from '../../images/useNoteImage';
-import { spacing, useTheme } from '../../theme';
-import { AppText } from '../AppText';
-import { IconBadge } from '../IconBadge';
-import { IMAGE_STATUS_APPEARANCES } from './imageStatuses';
-
-const BADGE_SIZE = 88;
-
-function UnavailablePicture({
-  status,
-  fileName,
-}: {
-  status: UnavailableImageStatus;
-  fileName: string;
-}) {
-  const { colors } = useTheme();
-  const { icon, title, advice } = IMAGE_STATUS_APPEARANCES[status];
-  return (
-    <View accessible style={styles.unavailable}>
-      <View style={styles.symbol}>
-        {icon ? (
-          <IconBadge icon={icon} size={BADGE_SIZE} tone="viewer" />
-        ) : (
-          <ActivityIndicator size="large" color={colors.onViewer} />
-        )}
-      </View>
-      <AppText variant="heading" color="onViewer" maxFontSizeMultiplier={1.4} style={styles.text}>
-        {title}
-      </AppText>
-      <AppText
-        variant="noteStrong"
-        color="onViewer"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
-        style={styles.text}
-      >
-        {fileName}
-      </AppText>
-      {advice !== undefined && (
-        <AppText
-          variant="note"
-          color="onViewer"
-          maxFontSizeMultiplier={1.4}
-          style={[styles.text, styles.advice]}
-        >
-          {advice}
-        </AppText>
-      )}
-    </View>
-  );
-}
+import { StyleSheet } from 'react-native';
+import { useNoteImage } from '../../images/useNoteImage';
+import { UnavailablePicture } from './UnavailablePicture';
 
 interface PicturePageProps {
   fileId: string;
@@ -61,7 +12,9 @@ interface PicturePageProps {
 export function PicturePage({ fileId, reference }: PicturePageProps) {
   const image = useNoteImage(fileId, reference);
   if (image.status !== 'ready') {
-    return <UnavailablePicture status={image.status} fileName={image.fileName} />;
+    return (
+      <UnavailablePicture status={image.status} fileName={image.fileName} onRetry={image.retry} />
+    );
   }
   return (
     <Image
@@ -76,16 +29,4 @@ export function PicturePage({ fileId, reference }: PicturePageProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  picture: { flex: 1 },
-  unavailable: {
-    flex: 1,
-    justifyContent: 'center',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.xxl,
-  },
-  symbol: { marginBottom: spacing.md },
-  text: { textAlign: 'center' },
-  advice: { opacity: 0.75 },
-});
+const styles = StyleSheet.create({ picture: { flex: 1 } });

@@ -1,9 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useNoteImage } from '../../images/useNoteImage';
 import { createStylesHook, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 
 /** Keeps white text legible over a tall or zoomed picture. */
@@ -39,52 +37,38 @@ export function ViewerHeader({ title, onClose }: { title: string; onClose: () =>
 }
 
 interface ViewerFooterProps {
-  fileId: string;
-  images: string[];
   index: number;
+  imageCount: number;
   onSelectIndex: (index: number) => void;
 }
 
-export function ViewerFooter({ fileId, images, index, onSelectIndex }: ViewerFooterProps) {
+export function ViewerFooter({ index, imageCount, onSelectIndex }: ViewerFooterProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  // The gallery takes every touch on its pages, so the button that retries a page is here.
-  const { status, retry } = useNoteImage(fileId, images[index] ?? '');
   return (
     <View style={[styles.footer, { paddingBottom: bottom + spacing.lg }]}>
       <Scrim />
-      {(status === 'downloadFailed' || status === 'missing') && (
-        <Button
-          label="Try again"
-          hint="Looks for the picture again"
-          icon="refresh"
-          variant="tonal"
-          onPress={retry}
-        />
-      )}
-      <View style={styles.pager}>
-        <IconButton
-          icon="chevronLeft"
-          tone="viewer"
-          size={sizes.button}
-          label="Previous picture"
-          hint="Shows the picture before this one"
-          isDisabled={index === 0}
-          onPress={() => onSelectIndex(index - 1)}
-        />
-        <AppText color="onViewer" maxFontSizeMultiplier={1.6} style={styles.position}>
-          {formatPosition(index, images.length)}
-        </AppText>
-        <IconButton
-          icon="chevronRight"
-          tone="viewer"
-          size={sizes.button}
-          label="Next picture"
-          hint="Shows the picture after this one"
-          isDisabled={index === images.length - 1}
-          onPress={() => onSelectIndex(index + 1)}
-        />
-      </View>
+      <IconButton
+        icon="chevronLeft"
+        tone="viewer"
+        size={sizes.button}
+        label="Previous picture"
+        hint="Shows the picture before this one"
+        isDisabled={index === 0}
+        onPress={() => onSelectIndex(index - 1)}
+      />
+      <AppText color="onViewer" maxFontSizeMultiplier={1.6} style={styles.position}>
+        {formatPosition(index, imageCount)}
+      </AppText>
+      <IconButton
+        icon="chevronRight"
+        tone="viewer"
+        size={sizes.button}
+        label="Next picture"
+        hint="Shows the picture after this one"
+        isDisabled={index === imageCount - 1}
+        onPress={() => onSelectIndex(index + 1)}
+      />
     </View>
   );
 }
@@ -113,11 +97,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     bottom: 0,
     left: 0,
     right: 0,
+    flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xl,
+    justifyContent: 'center',
+    gap: spacing.md,
     paddingTop: spacing.lg,
   },
-  pager: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   // A fixed minimum keeps the arrows under the thumb as the numbers change.
   position: { minWidth: 92, textAlign: 'center', fontVariant: ['tabular-nums'] },
 }));

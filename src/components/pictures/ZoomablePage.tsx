@@ -56,24 +56,26 @@ export function ZoomablePage({
   });
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      testID="picture-page"
-      aria-hidden={!isCurrent}
-      maximumZoomScale={MAX_ZOOM_SCALE}
-      showsHorizontalScrollIndicator={false}
-      showsVerticalScrollIndicator={false}
-      onScroll={({ nativeEvent }) => {
-        isZoomedRef.current = (nativeEvent.zoomScale ?? 1) > 1;
-      }}
-      onScrollEndDrag={({ nativeEvent }) => handleDragEnd(nativeEvent)}
-      style={{ width, height }}
-    >
-      <GestureDetector gesture={doubleTap}>
-        <View collapsable={false} style={{ width, height }}>
-          {children}
-        </View>
-      </GestureDetector>
-    </ScrollView>
+    // React Native maps `aria-hidden` to its native prop on a View, but not on a ScrollView.
+    <View aria-hidden={!isCurrent}>
+      <ScrollView
+        ref={scrollViewRef}
+        testID="picture-page"
+        maximumZoomScale={MAX_ZOOM_SCALE}
+        showsHorizontalScrollIndicator={false}
+        showsVerticalScrollIndicator={false}
+        onScroll={({ nativeEvent }) => {
+          isZoomedRef.current = (nativeEvent.zoomScale ?? 1) > 1;
+        }}
+        onScrollEndDrag={({ nativeEvent }) => handleDragEnd(nativeEvent)}
+        style={{ width, height }}
+      >
+        <GestureDetector gesture={doubleTap}>
+          <View collapsable={false} style={{ width, height }}>
+            {children}
+          </View>
+        </GestureDetector>
+      </ScrollView>
+    </View>
   );
 }
