@@ -2,11 +2,11 @@ import { useEffect, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { useAnimatedScrollHandler } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { swipeDismissed } from '../taskRows/taskRowsSlice';
 import { useHeaderTitle } from '../hooks/useHeaderTitle';
 import { useToastClearance } from '../hooks/useScreenInsets';
 import { useAppDispatch, useAppStore } from '../store/hooks';
 import { observeState } from '../store/observeState';
+import { swipeDismissed } from '../taskRows/taskRowsSlice';
 import type { ListRow } from './listRows';
 import { createListScroller } from './listScroller';
 

@@ -34,7 +34,7 @@ import type { RootStackParamList } from './types';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const CAPTURE_DETENT = 0.72;
-const FLAG_PICKER_DETENT = 0.44;
+const FLAG_PICKER_DETENT = 0.5;
 
 export function RootNavigator() {
   const theme = useTheme();

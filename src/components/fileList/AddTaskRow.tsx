@@ -17,7 +17,8 @@ import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { useFirstLineHeight } from '../task/useFirstLineHeight';
 
-const MAX_INPUT_HEIGHT = 150;
+/** Longer text scrolls inside the field. */
+const MAX_INPUT_ROW_COUNT = 3;
 const BUTTON_SIZE = 40;
 
 interface AddTaskRowProps {
@@ -87,7 +88,7 @@ export function AddTaskRow({
             setIsFocused(false);
             onDeactivate();
           }}
-          style={styles.input}
+          style={[styles.input, { maxHeight: MAX_INPUT_ROW_COUNT * firstLineHeight }]}
         />
         <MicButton
           dictation={field.dictation}
@@ -122,7 +123,6 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minHeight: sizes.row,
-    maxHeight: MAX_INPUT_HEIGHT,
     paddingTop: (sizes.row - typography.body.lineHeight) / 2,
     paddingBottom: (sizes.row - typography.body.lineHeight) / 2,
   },

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { moveTaskOneStep } from '../../fileList/reorderActions';
 import { useAppDispatch } from '../../store/hooks';
+import { rowUsed } from '../../taskRows/taskRowsSlice';
 import { createStylesHook, radii, shadows } from '../../theme';
 import { TaskRow, type TaskRowProps } from '../task/TaskRow';
-import { rowUsed } from '../../taskRows/taskRowsSlice';
 import { SubtaskCountBadge } from './SubtaskCountBadge';
 
 export const DraggableTaskRow = memo(function DraggableTaskRow(props: TaskRowProps) {

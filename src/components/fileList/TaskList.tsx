@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View, type TextInputInstance } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import { buildListRows, type ListRow } from '../../fileList/listRows';
@@ -9,15 +8,15 @@ import { useTaskHighlight } from '../../fileList/useTaskHighlight';
 import { useKeyboardOverlap, useScrollContentStyle } from '../../hooks/useScreenInsets';
 import { useRescanControl } from '../../lists/useRescan';
 import { useAppSelector } from '../../store/hooks';
+import { selectRecentTicks } from '../../taskRows/taskRowsSlice';
 import { spacing } from '../../theme';
 import type { VaultFile } from '../../vault/types';
 import { EmptyState } from '../EmptyState';
-import { IconButton } from '../IconButton';
-import { selectRecentTicks } from '../../taskRows/taskRowsSlice';
 import { AddTaskRow } from './AddTaskRow';
 import { AllDone } from './AllDone';
 import { FileTitle } from './FileTitle';
 import { ListRowItem } from './ListRowItem';
+import { useNewTaskButton } from './useNewTaskButton';
 
 const INITIAL_ROW_COUNT = 14;
 /** In screen heights. Rows own gestures and animations, so few are kept mounted. */
@@ -31,7 +30,6 @@ interface TaskListProps {
 export function TaskList({ file, highlightTaskId }: TaskListProps) {
   const { id: fileId, title, openCount } = file;
   const totalCount = file.tasks.length;
-  const navigation = useNavigation();
   const showCompleted = useAppSelector(state => state.settings.showCompleted);
   const isAddRowAtTop = useAppSelector(state => state.settings.placement === 'top');
   const recentTicks = useAppSelector(selectRecentTicks);
@@ -53,15 +51,10 @@ export function TaskList({ file, highlightTaskId }: TaskListProps) {
   }, [isFinished, scroller]);
 
   const addRowAnchor = isAddRowAtTop ? 'start' : 'end';
-  useLayoutEffect(() => {
-    if (!isOverflowing) return;
-    const focusAddRow = () => {
-      scroller.setAnchor(addRowAnchor);
-      inputRef.current?.focus();
-    };
-    navigation.setOptions({ headerRight: () => <NewTaskButton onPress={focusAddRow} /> });
-    return () => navigation.setOptions({ headerRight: undefined });
-  }, [addRowAnchor, isOverflowing, navigation, scroller]);
+  useNewTaskButton(isOverflowing, () => {
+    scroller.setAnchor(addRowAnchor);
+    inputRef.current?.focus();
+  });
 
   const addRow = (
     <AddTaskRow
@@ -126,19 +119,6 @@ export function TaskList({ file, highlightTaskId }: TaskListProps) {
         ListFooterComponent={isAddRowAtTop ? undefined : addRow}
       />
     </View>
-  );
-}
-
-function NewTaskButton({ onPress }: { onPress: () => void }) {
-  return (
-    <IconButton
-      icon="plus"
-      tone="accent"
-      size={34}
-      label="New task"
-      hint="Jumps to the field for a new task"
-      onPress={onPress}
-    />
   );
 }
 

@@ -1,13 +1,12 @@
-import { Pressable, ScrollView, type StyleProp, type ViewStyle } from 'react-native';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { spacing } from '../../theme';
 import type { Task } from '../../vault/types';
 import { Thumbnails } from '../pictures/Thumbnails';
 import type { RowPressProps } from '../task/useRowPress';
 import { TextButton } from '../TextButton';
 import { NoteBlockView } from './NoteBlockView';
 import { createNotePreview } from './notePreview';
-
-const MAX_HEIGHT = 160;
+import { NoteScroller } from './NoteScroller';
 
 interface NoteBoxProps {
   task: Task;
@@ -17,21 +16,12 @@ interface NoteBoxProps {
 
 /** A task's rendered note and its pictures, for a list row. Renders nothing if it has neither. */
 export function NoteBox({ task, pressProps, style }: NoteBoxProps) {
-  const styles = useStyles();
   const { blocks, isTruncated } = createNotePreview(task.note);
   // A note can consist of comments alone.
   if (blocks.length === 0 && task.images.length === 0 && !isTruncated) return null;
 
   return (
-    <ScrollView
-      testID="note-box"
-      nestedScrollEnabled
-      // A note that fits leaves the drag to the list.
-      alwaysBounceVertical={false}
-      scrollsToTop={false}
-      keyboardShouldPersistTaps="handled"
-      style={[styles.box, style]}
-    >
+    <NoteScroller style={style}>
       {/* Not an accessibility element, so that VoiceOver reaches the links and pictures inside. */}
       <Pressable accessible={false} tabIndex={-1} {...pressProps} style={styles.content}>
         {blocks.map((block, index) => (
@@ -52,17 +42,11 @@ export function NoteBox({ task, pressProps, style }: NoteBoxProps) {
           style={blocks.length > 0 && styles.thumbnails}
         />
       </Pressable>
-    </ScrollView>
+    </NoteScroller>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  box: {
-    flexGrow: 0,
-    maxHeight: MAX_HEIGHT,
-    borderRadius: radii.note,
-    backgroundColor: colors.screenBackground,
-  },
+const styles = StyleSheet.create({
   content: {
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
@@ -70,4 +54,4 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   more: { alignSelf: 'flex-start' },
   thumbnails: { marginTop: spacing.xs },
-}));
+});

@@ -5,11 +5,11 @@ import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { rowClosed, rowSwiped, swipeDismissed } from '../../taskRows/taskRowsSlice';
 import { createStylesHook, spacing, useTheme } from '../../theme';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { rowClosed, rowSwiped, swipeDismissed } from '../../taskRows/taskRowsSlice';
 import type { SwipeAction } from './useTaskActions';
 
 const ACTION_WIDTH = 70;

@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import type { FieldDictation } from '../../dictation/useFieldDictation';
 import { findImages } from '../../markdown';
-import { sizes, spacing, typography } from '../../theme';
+import { spacing } from '../../theme';
 import type { Task } from '../../vault/types';
 import { AppTextInput } from '../AppTextInput';
 import { Card } from '../Card';
 import { DictationStatus } from '../dictation/DictationStatus';
 import { MicButton } from '../dictation/MicButton';
 import { Thumbnails } from '../pictures/Thumbnails';
+import { useInputPadding } from './useInputPadding';
 
 interface NoteCardProps {
   dictation: FieldDictation;
@@ -19,6 +20,7 @@ interface NoteCardProps {
 
 export function NoteCard({ dictation, values, isEdited }: NoteCardProps) {
   const { fileId, text, note } = values;
+  const inputPadding = useInputPadding('note');
   const images = isEdited ? findImages([text, ...note.split('\n')]) : values.images;
   return (
     <Card>
@@ -32,7 +34,7 @@ export function NoteCard({ dictation, values, isEdited }: NoteCardProps) {
           // iOS would put spaces around a path or URL pasted into a Markdown link.
           smartInsertDelete={false}
           {...dictation.inputProps}
-          style={styles.input}
+          style={[styles.input, inputPadding]}
         />
         <MicButton dictation={dictation} label="Dictate note" />
       </View>
@@ -42,18 +44,16 @@ export function NoteCard({ dictation, values, isEdited }: NoteCardProps) {
   );
 }
 
-const INPUT_PADDING = (sizes.touchTarget - typography.note.lineHeight) / 2;
-
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingVertical: spacing.xs + spacing.xxs,
     paddingStart: spacing.lg,
     paddingEnd: spacing.md,
   },
-  input: { flex: 1, paddingTop: INPUT_PADDING, paddingBottom: INPUT_PADDING },
+  input: { flex: 1 },
   dictation: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
   thumbnails: { marginTop: -spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

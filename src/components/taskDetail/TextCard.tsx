@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { FieldDictation } from '../../dictation/useFieldDictation';
-import { sizes, spacing, typography } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { announceMessage } from '../../utils/announceMessage';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
@@ -10,6 +10,7 @@ import { Card } from '../Card';
 import { DictationStatus } from '../dictation/DictationStatus';
 import { MicButton } from '../dictation/MicButton';
 import { StatusCircle } from '../StatusCircle';
+import { useInputPadding } from './useInputPadding';
 
 interface TextCardProps {
   dictation: FieldDictation;
@@ -20,6 +21,7 @@ interface TextCardProps {
 }
 
 export function TextCard({ dictation, isDone, errorMessage, onToggle }: TextCardProps) {
+  const inputPadding = useInputPadding('heading');
   useEffect(() => {
     if (errorMessage !== null) announceMessage(errorMessage);
   }, [errorMessage]);
@@ -48,7 +50,7 @@ export function TextCard({ dictation, isDone, errorMessage, onToggle }: TextCard
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
           {...dictation.inputProps}
-          style={styles.input}
+          style={[styles.input, inputPadding]}
         />
         <MicButton dictation={dictation} label="Dictate task" />
       </View>
@@ -61,8 +63,6 @@ export function TextCard({ dictation, isDone, errorMessage, onToggle }: TextCard
     </Card>
   );
 }
-
-const INPUT_PADDING = (sizes.touchTarget - typography.heading.lineHeight) / 2;
 
 const styles = StyleSheet.create({
   row: {
@@ -77,12 +77,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingStart: spacing.lg,
   },
-  input: {
-    flex: 1,
-    marginEnd: spacing.sm,
-    paddingTop: INPUT_PADDING,
-    paddingBottom: INPUT_PADDING,
-  },
+  input: { flex: 1, marginEnd: spacing.sm },
   error: {
     marginTop: -spacing.md,
     paddingStart: sizes.rowTextInset,
