@@ -80,6 +80,15 @@ test('acceptance check 9: a line edited elsewhere is reloaded and not written', 
   expect(vault.readFile('Errands.md')).toBe(editedContent);
 });
 
+test('a row can be dragged by its note', async ({ page, vault }) => {
+  await openVault(page);
+  await openList(page, 'Errands');
+  await dragTo(page.getByText('Ask about the fee'), getTaskRow(page, 'Buy milk'), 10);
+  await expect
+    .poll(() => vault.readFile('Errands.md'))
+    .toBe(`${FRONTMATTER}- [ ] Buy milk\n- [ ] Call bank\n  Ask about the fee\n`);
+});
+
 test('Delete and then Undo restore the bytes', async ({ page, vault }) => {
   await openVault(page);
   await openList(page, 'Windows');

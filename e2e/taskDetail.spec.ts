@@ -38,6 +38,23 @@ test.describe('Task detail', () => {
     await expect.poll(() => vault.readFile(KITCHEN_PATH)).toBe(expectedContent);
   });
 
+  test('keeps each flag on its line when another is selected', async ({ page }) => {
+    await openKitchenList(page);
+    await getButton(page, /^Order grout/).click();
+    const getOffsets = () =>
+      page
+        .getByRole('radio')
+        .evaluateAll(pills =>
+          pills.map(
+            pill => pill.getBoundingClientRect().y - (pills[0]?.getBoundingClientRect().y ?? 0),
+          ),
+        );
+    await expect(page.getByRole('radio', { name: 'None' })).toBeChecked();
+    const expectedOffsets = await getOffsets();
+    await page.getByRole('radio', { name: 'Important' }).click();
+    expect(await getOffsets()).toEqual(expectedOffsets);
+  });
+
   test('asks before Cancel drops an edit', async ({ page }) => {
     await openTilesTask(page);
     await getField(page, 'Note').fill('Green');
@@ -83,6 +100,7 @@ test.describe('Move', () => {
     await openKitchenList(page);
     await pressSwipeAction(page, 'Compare three quotes', 'Move');
     await page.getByLabel('Search files').fill('webs');
+    await expect(page.getByRole('radio')).toHaveCount(1);
     await page.getByRole('radio').click();
     await expect.poll(() => vault.readFile('work/Website.md')).toContain('Compare three quotes');
   });

@@ -5,6 +5,7 @@ import {
   getCircle,
   getTaskRow,
   getTaskTexts,
+  holdWrites,
   LIST_PATH,
   pressAndFlush,
   pressButton,
@@ -90,24 +91,27 @@ describe('with completed tasks hidden', () => {
 
 describe('a repeating task', () => {
   test('shows its tick first, and then the next occurrence', async () => {
-    await renderList(REPEATING_TASK, { showCompleted: false });
+    const releaseWrites = holdWrites(await renderList(REPEATING_TASK, { showCompleted: false }));
     await tickTask(REPEATING_TEXT);
     expect(getCircle(REPEATING_TEXT)).toBeChecked();
+    await releaseWrites();
     await waitFor(() => expect(getCircle(REPEATING_TEXT)).not.toBeChecked(), EXIT_WAIT);
     expect(screen.getByText('12 Jan 2099')).toBeOnTheScreen();
   });
 
   test('whose next occurrence has other text leaves the rows around it alone', async () => {
     const text = 'Water plants 🔁 every week ⏳ 2099-01-05';
-    await renderList(`- [ ] ${text}\n- [ ] Buy milk\n`);
+    holdWrites(await renderList(`- [ ] ${text}\n- [ ] Buy milk\n`));
     await tickTask(text);
     expect(getTaskTexts()).toEqual([text, 'Buy milk']);
   });
 
   test('is completed once by a double tap', async () => {
     const services = await renderList(REPEATING_TASK);
+    const releaseWrites = holdWrites(services);
     await tickTask(REPEATING_TEXT);
     await tickTask(REPEATING_TEXT);
+    await releaseWrites();
     expect(getBody(services).match(/\[x\]/g)).toHaveLength(1);
   });
 });

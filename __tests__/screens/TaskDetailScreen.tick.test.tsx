@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { holdWrites } from '../support/fileList';
 import { openBankTask, pressControl, readHomeBody, setFieldText } from '../support/taskDetail';
 
 const REPEATING_TASK = '- [ ] Call bank 🔁 every week 📅 2099-01-05\n';
@@ -6,15 +7,17 @@ const REPEATING_TASK = '- [ ] Call bank 🔁 every week 📅 2099-01-05\n';
 const pressCircle = () => pressControl('Done', 'checkbox');
 
 test('a repeating task shows its tick', async () => {
-  await openBankTask(REPEATING_TASK);
+  holdWrites(await openBankTask(REPEATING_TASK));
   await pressCircle();
   expect(screen.getByRole('checkbox', { name: 'Done' })).toBeChecked();
 });
 
 test('a repeating task is completed once by a double tap', async () => {
   const services = await openBankTask(REPEATING_TASK);
+  const releaseWrites = holdWrites(services);
   await pressCircle();
   await pressCircle();
+  await releaseWrites();
   expect(readHomeBody(services).match(/\[x\]/g)).toHaveLength(1);
 });
 

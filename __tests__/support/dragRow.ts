@@ -34,11 +34,11 @@ async function layOutCells() {
 }
 
 /** Long-presses a row. The returned function drags it down by `offsetY` points and releases it. */
-export async function liftRow(text) {
+export async function liftRow(text, pressedElement = getTaskRow(text)) {
   await layOutCells();
   const gesture = createGestureController(getByGestureTestId('row-drag'));
   await actAndWait(() => gesture.begin());
-  await fireEvent(getTaskRow(text), 'longPress');
+  await fireEvent(pressedElement, 'longPress');
   await actAndWait(() => gesture.activate());
 
   return async function dropRow(offsetY) {

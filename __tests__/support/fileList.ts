@@ -47,6 +47,20 @@ export async function runRowAction(text, actionName) {
   await flushPromises();
 }
 
+/** Keeps writes pending, and with them a row's tick, until the returned function is called. */
+export function holdWrites({ fileSystem }) {
+  const replaceFile = fileSystem.replaceFile.bind(fileSystem);
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  jest
+    .spyOn(fileSystem, 'replaceFile')
+    .mockImplementation((...args) => released.then(() => replaceFile(...args)));
+  return async function releaseWrites() {
+    release();
+    await flushPromises();
+  };
+}
+
 export async function addTask(text) {
   await fireEvent.changeText(getAddField(), text);
   await fireEvent(getAddField(), 'submitEditing');

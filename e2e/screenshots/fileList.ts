@@ -23,6 +23,14 @@ test('File list', async ({ page }) => {
   await captureScreen(page, 'file-list-ticked');
 });
 
+test('File list at 200% text', async ({ page }) => {
+  await openVault(page, { scenario: 'large-text' });
+  await openList(page, 'Kitchen refresh', 'Home');
+  await captureScreen(page, 'file-list-large-text');
+  await getAddField(page).fill('Ask the plumber tomorrow');
+  await captureScreen(page, 'file-list-large-text-adding');
+});
+
 test('the "+" row', async ({ page }) => {
   await openVault(page);
   await openList(page, 'Kitchen refresh', 'Home');

@@ -65,6 +65,30 @@ test('task detail of a task that is gone', async ({ page, vault }) => {
   await captureScreen(page, 'detail-gone');
 });
 
+test('task detail while its file downloads', async ({ page }) => {
+  await openTilesTask(page);
+  await getField(page, 'Note').fill('Go with the green ones.');
+  await page.evaluate(() => {
+    const { fileSystem, lifecycle } = window.previewServices;
+    const listFiles = fileSystem.listFiles.bind(fileSystem);
+    fileSystem.listFiles = async cursor => {
+      const listing = await listFiles(cursor);
+      const download = { modifiedAt: 0, downloadStatus: 'downloading' } as const;
+      return { ...listing, entries: listing.entries.map(entry => ({ ...entry, ...download })) };
+    };
+    lifecycle.emit('foreground');
+  });
+  await expect(page.getByText('Waiting for the file')).toBeVisible();
+  await captureScreen(page, 'detail-waiting');
+});
+
+test('task detail at 200% text', async ({ page }) => {
+  await openTilesTask(page, { scenario: 'large-text' });
+  await captureScreen(page, 'detail-large-text');
+  await getButton(page, 'Delete').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'detail-large-text-end');
+});
+
 test('move sheet', async ({ page }) => {
   await openTilesTask(page);
   await getButton(page, 'Move to file…').click();

@@ -7,7 +7,6 @@ interface Point {
 
 const LONG_PRESS_MS = 600;
 const MOVE_STEP_COUNT = 15;
-const FRAME_MS = 16;
 /** Lets the velocity fall to zero, so that the touch does not end in a fling. */
 const RELEASE_DELAY_MS = 200;
 
@@ -17,16 +16,24 @@ async function getCenter(locator: Locator): Promise<Point> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
+/** Unlike `page.waitForTimeout`, this ends after the app's shorter timers on a busy machine too. */
+async function waitInPage(page: Page, durationMs: number): Promise<void> {
+  await page.evaluate(
+    delay => new Promise(resolve => setTimeout(() => requestAnimationFrame(resolve), delay)),
+    durationMs,
+  );
+}
+
 /** Playwright's touchscreen only taps, so a moving touch goes through the DevTools protocol. */
 async function moveTouch(page: Page, start: Point, offset: Point, holdMs: number): Promise<void> {
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
-  await page.waitForTimeout(holdMs);
+  if (holdMs > 0) await waitInPage(page, holdMs);
   for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
     const progress = step / MOVE_STEP_COUNT;
     const point = { x: start.x + offset.x * progress, y: start.y + offset.y * progress };
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
-    await page.waitForTimeout(FRAME_MS);
+    await waitInPage(page, 0);
   }
   await page.waitForTimeout(RELEASE_DELAY_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
