@@ -55,6 +55,13 @@ test.describe('Task detail', () => {
     expect(await getOffsets()).toEqual(expectedOffsets);
   });
 
+  test('scrolls a long note inside its field, above the due date', async ({ page }) => {
+    await openTilesTask(page);
+    await getField(page, 'Note').fill('Line\n'.repeat(500));
+    await expect(getField(page, 'Task')).toBeInViewport();
+    await expect(getButton(page, /^Due date/)).toBeInViewport();
+  });
+
   test('asks before Cancel drops an edit', async ({ page }) => {
     await openTilesTask(page);
     await getField(page, 'Note').fill('Green');

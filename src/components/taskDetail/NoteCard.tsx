@@ -8,7 +8,7 @@ import { Card } from '../Card';
 import { DictationStatus } from '../dictation/DictationStatus';
 import { MicButton } from '../dictation/MicButton';
 import { Thumbnails } from '../pictures/Thumbnails';
-import { useInputPadding } from './useInputPadding';
+import { useInputStyle } from './useInputStyle';
 
 interface NoteCardProps {
   dictation: FieldDictation;
@@ -20,7 +20,7 @@ interface NoteCardProps {
 
 export function NoteCard({ dictation, values, isEdited }: NoteCardProps) {
   const { fileId, text, note } = values;
-  const inputPadding = useInputPadding('note');
+  const inputStyle = useInputStyle('note');
   const images = isEdited ? findImages([text, ...note.split('\n')]) : values.images;
   return (
     <Card>
@@ -30,11 +30,10 @@ export function NoteCard({ dictation, values, isEdited }: NoteCardProps) {
           placeholder="Add a note"
           variant="note"
           multiline
-          scrollEnabled={false}
           // iOS would put spaces around a path or URL pasted into a Markdown link.
           smartInsertDelete={false}
           {...dictation.inputProps}
-          style={[styles.input, inputPadding]}
+          style={inputStyle}
         />
         <MicButton dictation={dictation} label="Dictate note" />
       </View>
@@ -53,7 +52,6 @@ const styles = StyleSheet.create({
     paddingStart: spacing.lg,
     paddingEnd: spacing.md,
   },
-  input: { flex: 1 },
   dictation: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
   thumbnails: { marginTop: -spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

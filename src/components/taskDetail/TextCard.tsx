@@ -10,7 +10,7 @@ import { Card } from '../Card';
 import { DictationStatus } from '../dictation/DictationStatus';
 import { MicButton } from '../dictation/MicButton';
 import { StatusCircle } from '../StatusCircle';
-import { useInputPadding } from './useInputPadding';
+import { useInputStyle } from './useInputStyle';
 
 interface TextCardProps {
   dictation: FieldDictation;
@@ -21,7 +21,7 @@ interface TextCardProps {
 }
 
 export function TextCard({ dictation, isDone, errorMessage, onToggle }: TextCardProps) {
-  const inputPadding = useInputPadding('heading');
+  const inputStyle = useInputStyle('heading');
   useEffect(() => {
     if (errorMessage !== null) announceMessage(errorMessage);
   }, [errorMessage]);
@@ -45,12 +45,11 @@ export function TextCard({ dictation, isDone, errorMessage, onToggle }: TextCard
           placeholder="What needs doing?"
           variant="heading"
           multiline
-          scrollEnabled={false}
           maxFontSizeMultiplier={1.6}
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
           {...dictation.inputProps}
-          style={[styles.input, inputPadding]}
+          style={[styles.input, inputStyle]}
         />
         <MicButton dictation={dictation} label="Dictate task" />
       </View>
@@ -77,7 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingStart: spacing.lg,
   },
-  input: { flex: 1, marginEnd: spacing.sm },
+  input: { marginEnd: spacing.sm },
   error: {
     marginTop: -spacing.md,
     paddingStart: sizes.rowTextInset,
