@@ -44,6 +44,26 @@ test.describe('with a few tasks', () => {
   });
 });
 
+test.describe('with more tasks than fit', () => {
+  const tasks = Array.from({ length: 20 }, (_, index) => `- [ ] Task ${index}\n`);
+  test.use({ files: { 'Home.md': TAGGED + tasks.join('') } });
+
+  test('the list scrolls a row that is ticked near the bottom clear of the toast', async ({
+    page,
+  }) => {
+    await openVault(page);
+    await openTasksTab(page);
+    const circle = getCircle(page, 'Task 6');
+    const initialTop = (await circle.boundingBox())?.y ?? 0;
+    await circle.tap();
+    const toastTop = (await page.getByTestId('toast').boundingBox())?.y ?? 0;
+    expect(initialTop + 44).toBeGreaterThan(toastTop);
+    await expect
+      .poll(() => page.getByTestId('tasks').evaluate(list => list.scrollTop))
+      .toBeGreaterThan(initialTop + 44 - toastTop);
+  });
+});
+
 test.describe('with 25,000 tasks', () => {
   const createList = (listIndex: number) =>
     TAGGED +

@@ -76,6 +76,15 @@ describe('scanVault', () => {
     expect(app.fileSystem.getContent(listedPath)).toBe(`${TAGGED}- [x] Rake\n`);
   });
 
+  it.each([
+    ['a.md', '# The **big** [[Shed|shed]]\n', 'The big shed'],
+    ['a.md', '# ![](logo.png)\n', 'a'],
+    ['__init__.md', '', '__init__'],
+  ])('titles %s with content %j as %j', async (path, content, expectedTitle) => {
+    const app = await createTestStore({ [path]: content });
+    expect(app.getFile(path).title).toBe(expectedTitle);
+  });
+
   it('gives identical lines different ids', async () => {
     const app = await createTestStore({ 'a.md': '- [ ] Rake\n- [ ] Rake\n' });
     expect(new Set(app.getFile('a.md').tasks.map(task => task.id)).size).toBe(2);

@@ -1,6 +1,6 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { createContext, use, useEffect, useState } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent, type ViewStyle } from 'react-native';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing, typography } from '../theme';
@@ -30,7 +30,7 @@ export function useToastClearance(): number {
 }
 
 /** A `contentContainerStyle` whose last row can scroll clear of everything that floats over it. */
-export function useScrollContentStyle({ hasFloatingButton = false } = {}): ViewStyle {
+export function useScrollContentStyle({ hasFloatingButton = false } = {}) {
   const floatingButtonHeight = hasFloatingButton ? sizes.button + spacing.lg : 0;
   return {
     flexGrow: 1,

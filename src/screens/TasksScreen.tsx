@@ -5,15 +5,16 @@ import { AddTaskButton } from '../components/AddTaskButton';
 import { Confetti } from '../components/fileList/Confetti';
 import { TabScreen } from '../components/TabScreen';
 import { TaskRow } from '../components/task/TaskRow';
-import { swipeDismissed } from '../taskRows/taskRowsSlice';
 import { AnytimeToggle, GroupLabel } from '../components/tasksTab/GroupHeading';
 import { TasksEmptyState } from '../components/tasksTab/TasksEmptyState';
 import { TasksHeader } from '../components/tasksTab/TasksHeader';
 import { useScrollContentStyle } from '../hooks/useScreenInsets';
 import { useRescanControl } from '../lists/useRescan';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { swipeDismissed } from '../taskRows/taskRowsSlice';
 import type { TabRow } from '../tasks/tabRows';
 import { useTabRows } from '../tasks/useTabRows';
+import { useUncoverTouchedRow } from '../tasks/useUncoverTouchedRow';
 
 /** In viewport heights. Task rows are costly to mount, and a keystroke can replace all of them. */
 const WINDOW_SIZE = 5;
@@ -30,6 +31,7 @@ function OpenTaskList() {
   const rescanControl = useRescanControl();
   const contentStyle = useScrollContentStyle({ hasFloatingButton: true });
   const listRef = useRef<FlatList<TabRow>>(null);
+  const uncoverProps = useUncoverTouchedRow(listRef, contentStyle.paddingBottom);
   useScrollToTop(listRef);
 
   function renderRow({ item: row }: ListRenderItemInfo<TabRow>) {
@@ -59,6 +61,7 @@ function OpenTaskList() {
     <TabScreen>
       <FlatList
         ref={listRef}
+        {...uncoverProps}
         testID="tasks"
         data={tab.rows}
         renderItem={renderRow}

@@ -1,4 +1,4 @@
-import { parseDocument, type ParsedTask } from '../markdown';
+import { getPlainText, parseDocument, type ParsedTask } from '../markdown';
 import type { FileErrorCode, FileReadResult, FileStat } from '../services/fileSystem';
 import { hashText } from '../utils/hashText';
 import { getDirectoryPath, getFileId, getFileName, getFileStem } from './paths';
@@ -48,6 +48,12 @@ function reuseUnchangedTasks(tasks: Task[], previousTasks: Task[]): Task[] {
   });
 }
 
+/** A heading is Markdown, but a file name is shown as it is. */
+function getPlainTitle(title: string, fileId: string): string {
+  const fileStem = getFileStem(fileId);
+  return title === fileStem ? title : getPlainText(title).trim() || fileStem;
+}
+
 export function createReadyFile(
   { path, stat, content }: FileSource & { content: string },
   filterTag: string,
@@ -63,7 +69,7 @@ export function createReadyFile(
     id,
     path,
     directoryPath: getDirectoryPath(id),
-    title: document.title,
+    title: getPlainTitle(document.title, id),
     status: 'ready',
     errorCode: null,
     stat,

@@ -13,7 +13,7 @@ interface DraftRowLayoutProps extends Pick<ViewProps, 'onLayout'> {
 
 /** The columns that the capture sheet's rows share. */
 export function DraftRowLayout({
-  leading = <StatusCircle isDone={false} />,
+  leading,
   trailing,
   onLayout,
   children,
@@ -21,7 +21,7 @@ export function DraftRowLayout({
   return (
     <View onLayout={onLayout} style={styles.row}>
       <RowSeparator />
-      <View style={styles.leading}>{leading}</View>
+      <View style={styles.leading}>{leading ?? <StatusCircle isDone={false} />}</View>
       <View style={styles.body}>{children}</View>
       <View style={styles.trailing}>{trailing}</View>
     </View>
