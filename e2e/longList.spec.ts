@@ -60,6 +60,26 @@ test.describe('22 tasks on a tall screen', () => {
   });
 });
 
+test.describe('300 tasks with a subtask each', () => {
+  test.use({ files: { 'Long.md': FRONTMATTER + createLines(300, ['\n  - [ ] Step']).join('') } });
+
+  test('a lifted row stays mounted while the list scrolls far', async ({ page }) => {
+    await openVault(page);
+    await openList(page, 'Long');
+    const list = page.getByTestId('file-list');
+    const liftedRowBadge = page.getByText('With 1 subtask');
+    await list.evaluate(element => (element.scrollTop = 2000));
+    await getTaskRow(page, 'Task 20').hover();
+    await page.mouse.down();
+    await expect(liftedRowBadge).toBeAttached();
+    for (const text of ['Task 30', 'Task 40', 'Task 50', 'Task 60', 'Task 70']) {
+      await getTaskRow(page, text).evaluate(row => row.scrollIntoView());
+    }
+    await expect(getTaskRow(page, 'Task 85')).toBeAttached();
+    await expect(liftedRowBadge).toBeAttached();
+  });
+});
+
 test.describe('5,000 tasks', () => {
   const suffixes = ['', ' #important', '\n  A note\n\n  of two paragraphs'];
   const content = FRONTMATTER + createLines(5000, suffixes).join('');

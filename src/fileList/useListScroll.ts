@@ -9,16 +9,18 @@ import { observeState } from '../store/observeState';
 import { swipeDismissed } from '../taskRows/taskRowsSlice';
 import type { ListRow } from './listRows';
 import { createListScroller } from './listScroller';
+import { useRenderWindow } from './useRenderWindow';
 
 /** Connects a `ListScroller` to the list, the native header and the toast. */
-export function useListScroll(rows: ListRow[], title: string) {
+export function useListScroll(rows: ListRow[], title: string, isDragging: boolean) {
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const toastClearance = useToastClearance();
-  const { setScrollOffset } = useHeaderTitle(title);
+  const headerTitle = useHeaderTitle(title);
   const [scroller] = useState(createListScroller);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
+  const renderWindow = useRenderWindow(isDragging, viewportHeight);
 
   useEffect(() => {
     scroller.setMetrics({ rows, viewportHeight, contentHeight });
@@ -37,7 +39,8 @@ export function useListScroll(rows: ListRow[], title: string) {
   );
 
   const handleScroll = (offset: number) => {
-    setScrollOffset(offset);
+    headerTitle.setScrollOffset(offset);
+    renderWindow.setScrollOffset(offset);
     scroller.setScrollOffset(offset);
   };
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
@@ -51,6 +54,7 @@ export function useListScroll(rows: ListRow[], title: string) {
     isOverflowing: contentHeight - toastClearance > viewportHeight,
     scrollProps: {
       getItemLayout: scroller.getItemLayout,
+      windowSize: renderWindow.windowSize,
       onScroll,
       onScrollBeginDrag() {
         scroller.setAnchor(null);

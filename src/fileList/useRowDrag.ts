@@ -24,7 +24,7 @@ function createDragGesture() {
   return gesture.withTestId('row-drag') as unknown as PanGesture;
 }
 
-/** The list's reorder props. `data` is frozen during a drag, so that the drag's indexes stay valid. */
+/** The list's reorder props. `data` is frozen while `isDragging`, so the drag's indexes stay valid. */
 export function useRowDrag(rows: ListRow[]) {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
@@ -85,6 +85,7 @@ export function useRowDrag(rows: ListRow[]) {
   }, [beginDrag]);
 
   return {
+    isDragging: frozenRows !== null,
     data: frozenRows ?? rows,
     extraData: frozenRows,
     keyExtractor: (row: ListRow) => `${cellGeneration}:${row.key}`,

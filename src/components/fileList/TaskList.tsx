@@ -19,8 +19,6 @@ import { ListRowItem } from './ListRowItem';
 import { useNewTaskButton } from './useNewTaskButton';
 
 const INITIAL_ROW_COUNT = 14;
-/** In screen heights. Rows own gestures and animations, so few are kept mounted. */
-const WINDOW_SIZE = 5;
 
 interface TaskListProps {
   file: VaultFile;
@@ -38,9 +36,11 @@ export function TaskList({ file, highlightTaskId }: TaskListProps) {
   const contentStyle = useScrollContentStyle();
   const inputRef = useRef<TextInputInstance>(null);
 
-  const dragProps = useRowDrag(buildListRows(file, { showCompleted, recentTicks }));
+  const { isDragging, ...dragProps } = useRowDrag(
+    buildListRows(file, { showCompleted, recentTicks }),
+  );
   const rows = dragProps.data;
-  const { listRef, scroller, isOverflowing, scrollProps } = useListScroll(rows, title);
+  const { listRef, scroller, isOverflowing, scrollProps } = useListScroll(rows, title, isDragging);
   useTaskHighlight(highlightTaskId, rows, scroller);
 
   // The last tick plays out first, so that the row does not move from under the finger.
@@ -90,7 +90,6 @@ export function TaskList({ file, highlightTaskId }: TaskListProps) {
         {...scrollProps}
         renderItem={renderRow}
         initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={contentStyle}
