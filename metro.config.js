@@ -7,6 +7,9 @@ Promise.withResolvers ??= () => {
   return resolvers;
 };
 
+// The app makes no fetch call, so Expo's own implementation would only add 25 KB of bytecode.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
 const { getDefaultConfig } = require('expo/metro-config');
 
 // The address is inlined in the bundle and iOS blocks plain HTTP, so a release without a valid one

@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { formatDisplayDate } from '../utils/dates';
 
 const DAYS_PER_WEEK = 7;
 
@@ -16,8 +16,9 @@ export function formatDueDate(dueDate: string, currentDate: string, isDone = fal
 
   if (dayCount === 0) return 'Today';
   if (dayCount === 1) return 'Tomorrow';
-  if (dayCount > 1 || isDone) return format(due, isSameYear ? 'EEE d MMM' : 'd MMM yyyy');
+  if (dayCount > 1 || isDone)
+    return formatDisplayDate(due, isSameYear ? 'Fri 5 Feb' : '5 Feb 2027');
   if (dayCount === -1) return 'Since yesterday';
-  if (dayCount > -DAYS_PER_WEEK) return `Since ${format(due, 'EEEE')}`;
-  return `Since ${format(due, isSameYear ? 'd MMM' : 'd MMM yyyy')}`;
+  if (dayCount > -DAYS_PER_WEEK) return `Since ${formatDisplayDate(due, 'Friday')}`;
+  return `Since ${formatDisplayDate(due, isSameYear ? '5 Feb' : '5 Feb 2027')}`;
 }

@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { formatDisplayDate } from '../utils/dates';
 
 const RELATIVE_DAY_NAMES = new Map([
   [-1, 'Yesterday'],
@@ -13,7 +13,9 @@ export function formatLongDate(calendarDate: string, currentDate: string): strin
   const date = parseISO(calendarDate);
   const today = parseISO(currentDate);
   const relativeName = RELATIVE_DAY_NAMES.get(differenceInCalendarDays(date, today));
-  if (relativeName) return `${relativeName}, ${format(date, 'd MMMM')}`;
+  if (relativeName) return `${relativeName}, ${formatDisplayDate(date, '5 February')}`;
   const isSameYear = date.getFullYear() === today.getFullYear();
-  return format(date, isSameYear ? 'EEEE, d MMMM' : 'EEE, d MMM yyyy');
+  return isSameYear
+    ? `${formatDisplayDate(date, 'Friday')}, ${formatDisplayDate(date, '5 February')}`
+    : formatDisplayDate(date, 'Fri, 5 Feb 2027');
 }

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { View } from 'react-native';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
@@ -9,6 +8,7 @@ import { ScanProgressBar } from '../lists/ScanProgressBar';
 import { ProgressRing } from '../ProgressRing';
 import { SearchField } from '../SearchField';
 import { TabScreenTitle } from '../TabScreen';
+import { formatDisplayDate } from '../../utils/dates';
 
 interface TasksHeaderProps {
   /** The number of open tasks in Today. */
@@ -34,7 +34,7 @@ export function TasksHeader({
     <View>
       <TabScreenTitle
         title="Tasks"
-        subtitle={format(parseISO(currentDate), 'EEEE d MMMM')}
+        subtitle={formatDisplayDate(parseISO(currentDate), 'Friday 5 February')}
         accessory={totalCount > 0 && <ProgressRing doneCount={doneCount} totalCount={totalCount} />}
       />
       <ScanProgressBar />
