@@ -136,6 +136,8 @@ test.describe('5,000 tasks', () => {
   test('a ticked row near the bottom edge scrolls clear of the toast', async ({ page }) => {
     await openVault(page);
     await openList(page, 'Long');
+    // A browser reports the list's size some frames after it paints; the button appears then.
+    await expect(page.getByRole('button', { name: 'New task' })).toBeVisible();
     const circle = getCircle(page, 'Task 9');
     await circle.evaluate(element => element.scrollIntoView({ block: 'end' }));
     await circle.tap();

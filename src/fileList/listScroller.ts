@@ -66,8 +66,8 @@ export function createListScroller() {
     setList: (nextList: FlatList<ListRow> | null) => {
       list = nextList;
     },
-    setMetrics: (nextMetrics: ListMetrics) => {
-      metrics = nextMetrics;
+    updateMetrics: (changes: Partial<ListMetrics>) => {
+      metrics = { ...metrics, ...changes };
       scheduleUpdate();
     },
     setHeaderHeight: (height: number) => {

@@ -22,9 +22,7 @@ export function useListScroll(rows: ListRow[], title: string, isDragging: boolea
   const [contentHeight, setContentHeight] = useState(0);
   const renderWindow = useRenderWindow(isDragging, viewportHeight);
 
-  useEffect(() => {
-    scroller.setMetrics({ rows, viewportHeight, contentHeight });
-  }, [contentHeight, rows, scroller, viewportHeight]);
+  useEffect(() => scroller.updateMetrics({ rows }), [rows, scroller]);
   useEffect(
     () =>
       observeState(
@@ -60,8 +58,15 @@ export function useListScroll(rows: ListRow[], title: string, isDragging: boolea
         scroller.setAnchor(null);
         dispatch(swipeDismissed());
       },
-      onLayout: (event: LayoutChangeEvent) => setViewportHeight(event.nativeEvent.layout.height),
-      onContentSizeChange: (_width: number, height: number) => setContentHeight(height),
+      // The scroller is told directly, because a render can lag behind on a busy thread.
+      onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+        scroller.updateMetrics({ viewportHeight: layout.height });
+        setViewportHeight(layout.height);
+      },
+      onContentSizeChange(_width: number, height: number) {
+        scroller.updateMetrics({ contentHeight: height });
+        setContentHeight(height);
+      },
     },
   };
 }
