@@ -12,7 +12,7 @@ import { parseSavedFile } from './savedFile';
 
 /** The scan is a cache: a new number discards the old records, and the files are read again. */
 const SCAN_VERSION = 1;
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
 
 type SavedScan = Pick<ScanState, 'files'>;
 
@@ -42,10 +42,11 @@ async function saveDifferences(storage: KeyValueStorage, savedIndex: FileIndex, 
     const records: Record<string, string> = {};
     const removedKeys = [];
     for (const { fileId, file } of differences) {
-      if (file) records[getRecordKey(fileId)] = JSON.stringify(file);
-      else removedKeys.push(getRecordKey(fileId));
+      if (!file) removedKeys.push(getRecordKey(fileId));
+      // A predicted edit has no stat. Its file is saved when the write has ended.
+      else if (file.stat) records[getRecordKey(fileId)] = JSON.stringify(file);
     }
-    if (removedKeys.length < differences.length) await storage.setMany(records);
+    if (Object.keys(records).length > 0) await storage.setMany(records);
     if (removedKeys.length > 0) await storage.removeMany(removedKeys);
   }
 }

@@ -7,7 +7,7 @@ import type { Task, VaultFile } from '../vault/types';
 import { createEntryFactory, TASK_GROUPS, type TaskEntry, type TaskGroup } from './taskEntry';
 
 /** The number of entries that are added or removed between two yields to the event loop. */
-const SLICE_ENTRY_COUNT = 500;
+const SLICE_ENTRY_COUNT = 300;
 
 type EntryTree = BTree<string, TaskEntry>;
 

@@ -5,7 +5,7 @@ import type { VaultFile } from './types';
 import { createUnavailableFile, getStat, type UnavailableCause } from './vaultFile';
 
 /** Together they bound the parsing that one batch does without yielding to the screen. */
-const MAX_BATCH_FILE_COUNT = 64;
+const MAX_BATCH_FILE_COUNT = 48;
 const MAX_BATCH_BYTES = 128 * 1024;
 
 export interface ScanPlan {
