@@ -22,7 +22,7 @@ test('feedback becomes exactly one row in the real server’s database', async (
   expect(await server.readFeedbackTexts()).toEqual([MESSAGE]);
 });
 
-test('feedback sent offline shows an error and keeps the draft', async ({ page }) => {
+test('acceptance: feedback sent offline shows an error and keeps the draft', async ({ page }) => {
   await openVault(page, { scenario: 'offline' });
   await openFeedback(page);
   await sendFeedback(page, MESSAGE);

@@ -16,17 +16,14 @@ const WINDOWS = '\uFEFF---\r\ntags: [todo]\r\n---\r\n* [ ] A  \r\n\tnote\r\n\t- 
 
 test.use({ files: { 'Errands.md': ERRANDS, 'Board.md': BOARD, 'Windows.md': WINDOWS } });
 
-test('acceptance check 3: tapping the circle writes [x] to the file', async ({ page, vault }) => {
+test('acceptance: tapping the circle writes [x] to the file', async ({ page, vault }) => {
   await openVault(page);
   await openList(page, 'Errands');
   await getCircle(page, 'Call bank').tap();
   await expect.poll(() => vault.readFile('Errands.md')).toBe(ERRANDS.replace('[ ]', '[x]'));
 });
 
-test('acceptance check 4: a dragged task leaves the other’s note in place', async ({
-  page,
-  vault,
-}) => {
+test('acceptance: a dragged task leaves the other’s note in place', async ({ page, vault }) => {
   await openVault(page);
   await openList(page, 'Errands');
   await dragTo(getTaskRow(page, 'Buy milk'), getTaskRow(page, 'Call bank'), -10);
@@ -35,7 +32,7 @@ test('acceptance check 4: a dragged task leaves the other’s note in place', as
     .toBe(`${FRONTMATTER}- [ ] Buy milk\n- [ ] Call bank\n  Ask about the fee\n`);
 });
 
-test('acceptance check 5: with top placement the new line follows the frontmatter', async ({
+test('acceptance: with top placement the new line follows the frontmatter', async ({
   page,
   vault,
 }) => {
@@ -49,10 +46,7 @@ test('acceptance check 5: with top placement the new line follows the frontmatte
     .toBe(ERRANDS.replace('- [ ]', '- [ ] Pay rent\n- [ ]'));
 });
 
-test('acceptance check 6: a flag shows as a chip, and a second replaces it', async ({
-  page,
-  vault,
-}) => {
+test('acceptance: a flag shows as a chip, and a second replaces it', async ({ page, vault }) => {
   await openVault(page);
   await openList(page, 'Errands');
   for (const [label, tag] of [
@@ -66,10 +60,7 @@ test('acceptance check 6: a flag shows as a chip, and a second replaces it', asy
   }
 });
 
-test('acceptance check 9: a line edited elsewhere is reloaded and not written', async ({
-  page,
-  vault,
-}) => {
+test('acceptance: a line edited elsewhere is reloaded and not written', async ({ page, vault }) => {
   const editedContent = ERRANDS.replace('Call bank', 'Call the bank');
   await openVault(page);
   await openList(page, 'Errands');

@@ -5,7 +5,7 @@ const CAPTURE_URL = `tickjot://capture?text=${encodeURIComponent('C++ & 50% 🎉
 
 test.use({ files: { 'Errands.md': ERRANDS } });
 
-test('importing two reminders adds two task lines with their due dates', async ({
+test('acceptance: importing two reminders adds two task lines with their due dates', async ({
   page,
   vault,
 }) => {

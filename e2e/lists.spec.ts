@@ -9,7 +9,7 @@ const getFileRows = (page: Page) => page.getByRole('button', { name: /of \d+ ope
 test.describe('with three files, one of them tagged', () => {
   test.use({ files: { 'a.md': TAGGED, 'b.md': TASKS, 'c.md': TASKS } });
 
-  test('only the file tagged todo is listed at first', async ({ page }) => {
+  test('acceptance: only the file tagged todo is listed at first', async ({ page }) => {
     await openVault(page);
     await expect(getFileRows(page)).toHaveText(['a1/2']);
   });
@@ -44,7 +44,7 @@ test.describe('with three files, one of them tagged', () => {
 test.describe('with work/a.md', () => {
   test.use({ files: { 'work/a.md': TAGGED } });
 
-  test('the file appears under a directory named work', async ({ page }) => {
+  test('acceptance: the file appears under a directory named work', async ({ page }) => {
     await openVault(page);
     await page.getByRole('button', { name: 'work, folder', expanded: false }).click();
     await expect(getFileRows(page)).toHaveText(['a1/2']);

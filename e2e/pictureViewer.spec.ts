@@ -8,9 +8,7 @@ async function openFirstPicture(page: Page): Promise<void> {
   await expect(page.getByRole('img', { name: 'tiles-green.png' })).toBeInViewport();
 }
 
-test('two taps on the right arrow show the third picture (acceptance check 10)', async ({
-  page,
-}) => {
+test('acceptance: two taps on the right arrow show the third picture', async ({ page }) => {
   await openFirstPicture(page);
   await expect(getButton(page, 'Previous picture')).toBeDisabled();
   await getButton(page, 'Next picture').click();

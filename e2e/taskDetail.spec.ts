@@ -10,7 +10,7 @@ import {
 } from './support/taskDetail';
 
 test.describe('Task detail', () => {
-  test('sets a flag and replaces it (acceptance check 6)', async ({ page, vault }) => {
+  test('acceptance: sets a flag and replaces it', async ({ page, vault }) => {
     await openKitchenList(page);
     for (const [label, tag] of [
       ['Needs input', '#needs-input'],

@@ -17,7 +17,7 @@ async function turnMirrorOn({ task = 'Call bank 📅 2027-01-14', ...calendarOpt
   return services;
 }
 
-test('a due date gives a task an all-day event, and completing the task removes it', async () => {
+test('acceptance: a due date gives a task an all-day event, and completing the task removes it', async () => {
   const { calendar } = await turnMirrorOn({ task: 'Call bank' });
   await pressControl('Lists', 'tab');
   await pressControl(/^Home/);

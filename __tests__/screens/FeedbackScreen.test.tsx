@@ -50,7 +50,7 @@ it('adds the model and the version when the user opts in', async () => {
   });
 });
 
-it('shows an error and keeps the draft when feedback is sent offline', async () => {
+it('acceptance: shows an error and keeps the draft when feedback is sent offline', async () => {
   services.device.setOnline(false);
   await sendMessage();
   expect(await screen.findByText(FAILURE_NOTICE)).toBeVisible();

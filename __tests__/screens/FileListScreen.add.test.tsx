@@ -15,7 +15,7 @@ import { chooseFolder, flushPromises, relaunchApp } from '../support/renderApp';
 
 const BODY = '- [ ] Call bank\n';
 
-test('acceptance check 5: with top placement the new line follows the frontmatter', async () => {
+test('acceptance: with top placement the new line follows the frontmatter', async () => {
   const services = await renderList(BODY, { placement: 'top' });
   await addTask('Pay rent');
   expect(getBody(services)).toBe(`- [ ] Pay rent\n${BODY}`);

@@ -18,7 +18,7 @@ async function chooseFlag(text, label) {
 }
 
 describe('reordering', () => {
-  test('acceptance check 4: dragging B above A keeps A’s note under A', async () => {
+  test('acceptance: dragging B above A keeps A’s note under A', async () => {
     const services = await renderList('- [ ] A\n  A’s note\n- [ ] B\n');
     const dropRow = await liftRow('B');
     await dropRow(-45);
@@ -72,14 +72,14 @@ describe('reordering', () => {
 });
 
 describe('flags', () => {
-  test('acceptance check 6: Needs input shows a chip and writes its tag', async () => {
+  test('acceptance: Needs input shows a chip and writes its tag', async () => {
     const services = await renderList('- [ ] Call bank\n');
     await chooseFlag('Call bank', 'Needs input');
     expect(getTaskRow('Call bank')).toHaveTextContent(/Needs input/);
     expect(getBody(services)).toBe('- [ ] Call bank #needs-input\n');
   });
 
-  test('acceptance check 6: Failed replaces Needs input', async () => {
+  test('acceptance: Failed replaces Needs input', async () => {
     const services = await renderList('- [ ] Call bank #needs-input\n');
     await chooseFlag('Call bank', 'Failed');
     expect(getTaskRow('Call bank')).toHaveAccessibleName('Call bank, Failed');

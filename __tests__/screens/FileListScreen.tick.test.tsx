@@ -19,7 +19,7 @@ const EXIT_WAIT = { timeout: 10_000 };
 
 const tickTask = text => pressAndFlush(getCircle(text));
 
-test('acceptance check 3: tapping the circle writes [x] to the file', async () => {
+test('acceptance: tapping the circle writes [x] to the file', async () => {
   const services = await renderList(TWO_TASKS);
   await tickTask('Call bank');
   expect(getBody(services)).toBe('- [x] Call bank\n- [ ] Buy milk\n');
@@ -43,7 +43,7 @@ test('a tick renders only its own row again', async () => {
   expect(hasRendered).toEqual([false, true, false]);
 });
 
-test('acceptance check 9: a line edited elsewhere is reloaded and not written', async () => {
+test('acceptance: a line edited elsewhere is reloaded and not written', async () => {
   const services = await renderList(TWO_TASKS);
   services.fileSystem.setContent(LIST_PATH, `${FRONTMATTER}- [ ] Call the bank\n`);
   await tickTask('Call bank');

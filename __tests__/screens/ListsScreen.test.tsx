@@ -19,7 +19,7 @@ async function pullToRefresh() {
 }
 
 describe('filter', () => {
-  test('only the file tagged todo is listed at first', async () => {
+  test('acceptance: only the file tagged todo is listed at first', async () => {
     await renderAppWithVault({ files: THREE_FILES });
     expect(getFileLabels()).toEqual(['a, 2 of 3 open']);
   });
@@ -42,7 +42,7 @@ describe('tree', () => {
     expect(getFileLabels()).toEqual([]);
   });
 
-  test('work/a.md appears under a directory named work', async () => {
+  test('acceptance: work/a.md appears under a directory named work', async () => {
     await renderAppWithVault({ files: { 'work/a.md': TAGGED } });
     await pressButton(/^work, folder/);
     expect(getFileLabels()).toEqual(['a, 2 of 3 open']);

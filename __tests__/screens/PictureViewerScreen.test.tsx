@@ -20,7 +20,7 @@ async function setFirstDownloadStatus(services, status) {
   await rescanVault(services);
 }
 
-test('two taps on the right arrow show the third of three pictures (acceptance check 10)', async () => {
+test('acceptance: two taps on the right arrow show the third of three pictures', async () => {
   await openFirstPicture();
   await pressControl('Next picture');
   await pressControl('Next picture');

@@ -20,7 +20,7 @@ async function openImport({ inbox = TAGGED, reminders = createTwoReminders() } =
   return { ...services, getInbox: () => services.fileSystem.getContent('Inbox.md') };
 }
 
-test('importing two reminders adds two task lines with their due dates to the target file', async () => {
+test('acceptance: importing two reminders adds two task lines with their due dates to the target file', async () => {
   const files = { 'Errands.md': TAGGED };
   const { fileSystem } = await renderAppWithVault({ files, reminders: createTwoReminders() });
   await pressControl('Settings', 'tab');

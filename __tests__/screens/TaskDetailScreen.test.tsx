@@ -81,7 +81,7 @@ describe('note', () => {
   });
 });
 
-describe('flag (acceptance check 6)', () => {
+describe('acceptance: flag', () => {
   test('Needs input is written to the line and shown in the list', async () => {
     const services = await openBankTask();
     await pressControl('Needs input', 'radio');

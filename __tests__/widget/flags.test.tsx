@@ -6,7 +6,7 @@ async function chooseFlag(label) {
   await pressAndFlush(screen.getByRole('radio', { name: label }));
 }
 
-test('acceptance check 6: a flag reaches the widget, and a second one replaces it', async () => {
+test('acceptance: a flag reaches the widget, and a second one replaces it', async () => {
   const services = await renderList('- [ ] Call bank\n');
   const getWidgetItems = () => services.widget.getSnapshot().items;
 
