@@ -19,7 +19,15 @@ const appImports = {
 };
 
 export default defineConfig(
-  globalIgnores(['**/dist/', 'build/', 'test-results/', '**/.expo/', '**/.build/', 'ios/', 'src/api/schema.d.ts']),
+  globalIgnores([
+    '**/dist/',
+    'build/',
+    'test-results/',
+    '**/.expo/',
+    '**/.build/',
+    'ios/',
+    'src/api/schema.d.ts',
+  ]),
   js.configs.recommended,
   {
     files: ['**/*.{ts,tsx,mts}'],
