@@ -1,4 +1,4 @@
-import { chooseFolder, expect, launchApp, openVault, test } from './support';
+import { chooseDirectory, expect, launchApp, openVault, test } from './support';
 
 const ERRANDS = '---\ntags: [todo]\n---\n- [ ] Post the parcel\n';
 const CAPTURE_URL = `tickjot://capture?text=${encodeURIComponent('C++ & 50% 🎉')}`;
@@ -28,7 +28,7 @@ test('acceptance: importing two reminders adds two task lines with their due dat
 test('a capture link at first launch is added once a folder is chosen', async ({ page, vault }) => {
   await launchApp(page, { link: CAPTURE_URL });
   await expect(page.getByTestId('toast')).toContainText('once you choose your folder');
-  await chooseFolder(page);
+  await chooseDirectory(page);
 
   await expect(page.getByTestId('toast')).toContainText('Added to Inbox');
   expect(vault.readFile('Inbox.md')).toBe('---\ntags: [todo]\n---\n- [ ] C++ & 50% 🎉\n');

@@ -14,7 +14,7 @@ test.describe('with three files, one of them tagged', () => {
     await expect(getFileRows(page)).toHaveText(['a1/2']);
   });
 
-  test('switching the filter to any lists all three files', async ({ page }) => {
+  test('acceptance: switching the filter to any lists all three files', async ({ page }) => {
     await openVault(page);
     await page.getByRole('tab', { name: 'Settings' }).click();
     await page.getByRole('button', { name: 'Show files' }).click();

@@ -9,7 +9,7 @@ const BANK_EVENT = '2027-01-14 Call bank';
 const FAR_TASKS = `${TAGGED}- [ ] Past 📅 1970-01-01\n- [ ] Future 📅 9999-12-31\n`;
 const turnOff = settingsChanged({ calendarMirror: false });
 
-const tickBank = app => app.run(toggleTask(app.getTask('a.md', 'Call bank')));
+const tickBank = app => app.runAction(toggleTask(app.getTask('a.md', 'Call bank')));
 const getCalendarIds = app => app.calendar.getEvents().map(event => event.calendarId);
 
 function editEvents(app, changes) {
@@ -60,7 +60,7 @@ test('events of the user are never touched', async () => {
     { ...event, id: 'task', url: 'tickjot://task?file=a.md&task=1' },
   ];
   const app = await startMirror(undefined, { calendar: createFakeCalendarStore({ events }) });
-  await app.run(turnOff);
+  await app.runAction(turnOff);
   expect(app.calendar.getEvents()).toEqual(events);
 });
 
@@ -78,7 +78,7 @@ describe('in a calendar that is shared with another user of the app', () => {
 
   test('their events survive turning the mirror off', async () => {
     const app = await startBothMirrors();
-    await app.run(turnOff);
+    await app.runAction(turnOff);
     expect(app.getEventLabels()).toEqual(['2027-01-20 Walk dog']);
   });
 });
@@ -93,7 +93,7 @@ test('after a reinstall, a tick removes the event that the earlier install creat
 
 test('choosing another calendar moves the events', async () => {
   const app = await startMirror();
-  await app.run(settingsChanged({ calendarId: 'work' }));
+  await app.runAction(settingsChanged({ calendarId: 'work' }));
   expect(getCalendarIds(app)).toEqual(['work']);
 });
 
@@ -129,23 +129,23 @@ describe('events far in the past and future', () => {
 describe('turning the mirror off', () => {
   test('removes the events that were still being created', async () => {
     const app = await startMirror();
-    await app.run(turnOff);
+    await app.runAction(turnOff);
     interveneBefore(app.calendar, 'createEvents', () => app.dispatch(turnOff));
-    await app.run(enableMirror());
+    await app.runAction(enableMirror());
     expect(app.getEventLabels()).toEqual([]);
   });
 
   test('removes the events at the next launch if the process ends first', async () => {
     const app = await startMirror();
     app.stop();
-    await app.run(turnOff);
+    await app.runAction(turnOff);
     expect(app.getEventLabels()).toEqual([BANK_EVENT]);
     expect((await relaunchMirror(app)).getEventLabels()).toEqual([]);
   });
 
   test('ends all calendar access once the events are gone', async () => {
     const app = await startMirror();
-    await app.run(turnOff);
+    await app.runAction(turnOff);
     const listEvents = jest.spyOn(app.calendar, 'listEvents');
     await (await relaunchMirror(app)).rescan();
     expect(listEvents).not.toHaveBeenCalled();

@@ -14,7 +14,7 @@ afterEach(() => jest.useRealTimers());
 function attachMirror(app) {
   const { calendar } = app.services;
   const stop = startCalendarMirror(app.store, app.services);
-  async function run(action) {
+  async function runAction(action) {
     const result = await app.dispatch(action);
     await settle();
     return result;
@@ -23,11 +23,11 @@ function attachMirror(app) {
     ...app,
     calendar,
     stop,
-    run,
-    rescan: () => run(restoreVault()),
+    runAction,
+    rescan: () => runAction(restoreVault()),
     enterForeground() {
       app.services.lifecycle.emit('foreground');
-      return run(restoreVault());
+      return runAction(restoreVault());
     },
     getEventLabels: () =>
       calendar
@@ -45,7 +45,7 @@ function attachMirror(app) {
 /** A scanned store whose mirror is on and up to date. */
 export async function startMirror(files = { 'a.md': BANK }, serviceOverrides = {}) {
   const app = attachMirror(await createTestStore(files, serviceOverrides));
-  await app.run(enableMirror());
+  await app.runAction(enableMirror());
   return app;
 }
 

@@ -45,14 +45,14 @@ test.each([
   ['moving', task => moveTask(task, 'b.md'), [BANK_EVENT]],
 ])('%s a task updates its event', async (_, createEdit, expectedLabels) => {
   const app = await startMirror({ 'a.md': BANK, 'b.md': TAGGED });
-  await app.run(createEdit(app.getTask('a.md', 'Call bank')));
+  await app.runAction(createEdit(app.getTask('a.md', 'Call bank')));
   expect(app.getEventLabels()).toEqual(expectedLabels);
 });
 
 test('undoing a tick restores the event', async () => {
   const app = await startMirror();
-  await app.run(toggleTask(app.getTask('a.md', 'Call bank')));
-  await app.run(undoEdit(app.getToast().undo));
+  await app.runAction(toggleTask(app.getTask('a.md', 'Call bank')));
+  await app.runAction(undoEdit(app.getToast().undo));
   expect(app.getEventLabels()).toEqual([BANK_EVENT]);
 });
 
@@ -77,7 +77,7 @@ test('a renamed file leaves one event', async () => {
 
 test('a wider filter adds the events of the files that it lists', async () => {
   const app = await startMirror({ 'a.md': BANK.replace(TAGGED, '') });
-  await app.run(settingsChanged({ filterMode: 'any' }));
+  await app.runAction(settingsChanged({ filterMode: 'any' }));
   expect(app.getEventLabels()).toEqual([BANK_EVENT]);
 });
 
@@ -87,7 +87,7 @@ describe('no event is lost', () => {
     const countWrites = app.spyOnWrites();
     interveneBefore(app.fileSystem, 'replaceFile', settle);
     app.fileSystem.failNext('replaceFile', 'diskFull');
-    await app.run(toggleTask(app.getTask('a.md', 'Call bank')));
+    await app.runAction(toggleTask(app.getTask('a.md', 'Call bank')));
     expect(countWrites()).toBe(0);
   });
 
@@ -150,7 +150,7 @@ describe('among 1,000 dated tasks', () => {
     const app = await startLargeMirror();
     const countWrites = app.spyOnWrites();
     const timerWriteCount = new Promise(resolve => setTimeout(() => resolve(countWrites()), 0));
-    await app.run(settingsChanged({ calendarId: 'work' }));
+    await app.runAction(settingsChanged({ calendarId: 'work' }));
     expect([await timerWriteCount, countWrites()]).toEqual([0, 2000]);
   });
 
@@ -164,7 +164,7 @@ describe('among 1,000 dated tasks', () => {
   test('one tick makes one write', async () => {
     const app = await startLargeMirror();
     const countWrites = app.spyOnWrites();
-    await app.run(toggleTask(app.getTask('7.md', 'Task 3')));
+    await app.runAction(toggleTask(app.getTask('7.md', 'Task 3')));
     expect([app.calendar.getEvents().length, countWrites()]).toEqual([999, 1]);
   });
 
@@ -172,7 +172,7 @@ describe('among 1,000 dated tasks', () => {
     const app = await startLargeMirror();
     const listEvents = jest.spyOn(app.calendar, 'listEvents');
     const setItem = jest.spyOn(app.services.storage, 'setItem');
-    await app.run(toggleTask(app.getTask('7.md', 'Task 3')));
+    await app.runAction(toggleTask(app.getTask('7.md', 'Task 3')));
     expect(listEvents).not.toHaveBeenCalled();
     expect(setItem.mock.calls.filter(([key]) => !key.startsWith('persist:'))).toEqual([]);
   });

@@ -18,7 +18,7 @@ const neverResolve = () => new Promise(() => undefined);
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-async function launch(services) {
+async function launchApp(services) {
   const app = await launchStore(services);
   const stops = [startVaultSync(app.store, services), startCaptureQueue(app.store, services)];
   await settle();
@@ -47,14 +47,14 @@ async function launch(services) {
 }
 
 async function launchWithVault(files = { 'Inbox.md': TAGGED }) {
-  const app = await launch(createFakeServices({ files }));
+  const app = await launchApp(createFakeServices({ files }));
   await app.chooseDirectory();
   return app;
 }
 
-async function relaunch(app, serviceOverrides = {}) {
+async function relaunchApp(app, serviceOverrides = {}) {
   await app.quit();
-  return launch({ ...app.services, ...serviceOverrides });
+  return launchApp({ ...app.services, ...serviceOverrides });
 }
 
 test.each(['app', 'tickjot'])('a %s:// link adds a task and leaves no entry', async scheme => {
@@ -64,7 +64,7 @@ test.each(['app', 'tickjot'])('a %s:// link adds a task and leaves no entry', as
 });
 
 test('the link that launched the app adds a task', async () => {
-  const app = await relaunch(await launchWithVault(), { links: createFakeLinks(MILK_URL) });
+  const app = await relaunchApp(await launchWithVault(), { links: createFakeLinks(MILK_URL) });
   expect(app.getInbox()).toBe(WITH_MILK);
 });
 
@@ -89,7 +89,7 @@ test('an entry queued during a write is added too', async () => {
 describe('entries that Siri queued while the app was closed', () => {
   async function launchWithEntries() {
     const captureQueue = createFakeCaptureQueue([MILK_URL, 'app://capture?text=Eggs']);
-    return relaunch(await launchWithVault(), { captureQueue });
+    return relaunchApp(await launchWithVault(), { captureQueue });
   }
 
   test('are added in order, with one toast that names the file', async () => {
@@ -101,7 +101,7 @@ describe('entries that Siri queued while the app was closed', () => {
   test('stay removed after Undo', async () => {
     const app = await launchWithEntries();
     await app.dispatch(undoEdit(app.getToast().undo));
-    expect((await relaunch(app)).getInbox()).toBe(TAGGED);
+    expect((await relaunchApp(app)).getInbox()).toBe(TAGGED);
   });
 });
 
@@ -123,15 +123,15 @@ test('captures whose write failed survive the first of them being typed by hand'
   const app = await launchWithVault();
   app.fileSystem.failNext('replaceFile', 'diskFull');
   const captureQueue = createFakeCaptureQueue([MILK_URL, 'app://capture?text=Eggs']);
-  const failedApp = await relaunch(app, { captureQueue });
+  const failedApp = await relaunchApp(app, { captureQueue });
   app.fileSystem.setContent('Inbox.md', WITH_MILK);
-  expect((await relaunch(failedApp)).getTaskTexts('Inbox.md')).toContain('Eggs');
+  expect((await relaunchApp(failedApp)).getTaskTexts('Inbox.md')).toContain('Eggs');
 });
 
 describe('a capture waits', () => {
   test('for the first directory, across a relaunch', async () => {
-    const app = await relaunch(
-      await launch(createFakeServices({ links: createFakeLinks(MILK_URL) })),
+    const app = await relaunchApp(
+      await launchApp(createFakeServices({ links: createFakeLinks(MILK_URL) })),
       {
         links: createFakeLinks(),
       },
@@ -199,7 +199,7 @@ describe('a capture is added once', () => {
     jest.spyOn(app.services.captureQueue, 'removeEntry').mockRejectedValueOnce(new Error());
     await app.openUrl(MILK_URL);
     app.fileSystem.setContent('Inbox.md', `${TAGGED}- [x] Oat milk\n`);
-    const relaunchedApp = await relaunch(app);
+    const relaunchedApp = await relaunchApp(app);
     expect([relaunchedApp.getTaskTexts('Inbox.md'), app.getEntries()]).toEqual([['Oat milk'], []]);
   });
 
@@ -210,7 +210,7 @@ describe('a capture is added once', () => {
       .spyOn(app.fileSystem, 'replaceFile')
       .mockImplementationOnce((...parameters) => replaceFile(...parameters).then(neverResolve));
     await app.openUrl(MILK_URL);
-    const relaunchedApp = await relaunch(app);
+    const relaunchedApp = await relaunchApp(app);
     expect(relaunchedApp.getTaskTexts('Inbox.md')).toEqual(['Milk', 'Milk']);
     expect(app.getEntries()).toEqual([]);
   });
@@ -219,14 +219,14 @@ describe('a capture is added once', () => {
     const app = await launchWithVault({ 'Inbox.md': WITH_MILK });
     jest.spyOn(app.fileSystem, 'replaceFile').mockImplementationOnce(neverResolve);
     await app.openUrl(MILK_URL);
-    await relaunch(app);
+    await relaunchApp(app);
     expect([app.getInbox(), app.getEntries()]).toEqual([`${WITH_MILK}- [ ] Milk\n`, []]);
   });
 
   test('when the stored journal is damaged', async () => {
     const app = await launchWithVault();
     app.services.storage.items.set('captureJournal', '{"handledIds":');
-    await relaunch(app, { captureQueue: createFakeCaptureQueue([MILK_URL]) });
+    await relaunchApp(app, { captureQueue: createFakeCaptureQueue([MILK_URL]) });
     expect(app.getInbox()).toBe(WITH_MILK);
   });
 });

@@ -9,7 +9,7 @@ async function moveCaret(start, end = start) {
   });
 }
 
-async function dictate({ speech }, transcript, micLabel = 'Dictate task') {
+async function dictateText({ speech }, transcript, micLabel = 'Dictate task') {
   await pressControl(micLabel);
   await act(() => speech.emitResult(transcript));
 }
@@ -17,44 +17,44 @@ async function dictate({ speech }, transcript, micLabel = 'Dictate task') {
 test('words appear at the caret while the recording runs', async () => {
   const services = await openBankTask();
   await moveCaret('Call'.length);
-  await dictate(services, 'The new.');
+  await dictateText(services, 'The new.');
   expect(getField('Task')).toHaveDisplayValue('Call the new bank');
 });
 
 test('words replace the selection', async () => {
   const services = await openBankTask();
   await moveCaret('Call '.length, 'Call bank'.length);
-  await dictate(services, 'Anna');
+  await dictateText(services, 'Anna');
   expect(getField('Task')).toHaveDisplayValue('Call Anna');
 });
 
 test('a second recording continues after the first', async () => {
   const services = await openBankTask();
   await moveCaret('Call'.length);
-  await dictate(services, 'my');
+  await dictateText(services, 'my');
   await pressControl('Stop dictation');
-  await dictate(services, 'old');
+  await dictateText(services, 'old');
   expect(getField('Task')).toHaveDisplayValue('Call my old bank');
 });
 
 test('Cancel restores the earlier text', async () => {
   const services = await openBankTask();
-  await dictate(services, 'about fees');
+  await dictateText(services, 'about fees');
   await pressControl('Cancel dictation');
   expect(getField('Task')).toHaveDisplayValue('Call bank');
 });
 
 test('typing ends the recording', async () => {
   const services = await openBankTask();
-  await dictate(services, 'about fees');
+  await dictateText(services, 'about fees');
   await setFieldText('Task', 'Call bank about fees!');
   expect(services.speech.isRecording()).toBe(false);
 });
 
 test('the mic of another field takes over, and each field keeps its own words', async () => {
   const services = await openBankTask();
-  await dictate(services, 'about fees');
-  await dictate(services, 'Bring the card.', 'Dictate note');
+  await dictateText(services, 'about fees');
+  await dictateText(services, 'Bring the card.', 'Dictate note');
   expect(getField('Task')).toHaveDisplayValue('Call bank about fees');
   expect(getField('Note')).toHaveDisplayValue('Bring the card.');
 });

@@ -4,7 +4,7 @@ import { TAGGED } from '../support/createTestStore';
 import { getCircle, getTaskTexts } from '../support/fileList';
 import { goBack } from '../support/goBack';
 import {
-  chooseFolder,
+  chooseDirectory,
   flushPromises,
   relaunchApp,
   renderApp,
@@ -105,7 +105,7 @@ describe('a task link', () => {
 
   test('is ignored before a directory is chosen', async () => {
     await openUrl(await renderApp({ files }), 'tickjot://task?file=Work.md');
-    await chooseFolder();
+    await chooseDirectory();
     expect(screen.getByRole('tab', { name: 'Lists' })).toBeSelected();
   });
 });

@@ -11,7 +11,7 @@ import {
   pressButton,
   renderList,
 } from '../support/fileList';
-import { chooseFolder, flushPromises, relaunchApp } from '../support/renderApp';
+import { chooseDirectory, flushPromises, relaunchApp } from '../support/renderApp';
 
 const BODY = '- [ ] Call bank\n';
 
@@ -100,7 +100,7 @@ describe('the typed text survives', () => {
     const services = await renderList(BODY);
     services.fileSystem.setAccessLost(true);
     await addTask('Pay rent');
-    await chooseFolder();
+    await chooseDirectory();
     await openList();
     expect(getAddField()).toHaveDisplayValue('Pay rent');
   });

@@ -1,7 +1,12 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { goBack } from '../support/goBack';
-import { chooseFolder, flushPromises, renderApp, renderAppWithVault } from '../support/renderApp';
+import {
+  chooseDirectory,
+  flushPromises,
+  renderApp,
+  renderAppWithVault,
+} from '../support/renderApp';
 
 const TASKS = '- [ ] One\n- [x] Two\n- [ ] Three\n';
 const TAGGED = `---\ntags: [todo]\n---\n${TASKS}`;
@@ -24,7 +29,7 @@ describe('filter', () => {
     expect(getFileLabels()).toEqual(['a, 2 of 3 open']);
   });
 
-  test('switching the filter to any lists all three files', async () => {
+  test('acceptance: switching the filter to any lists all three files', async () => {
     await renderAppWithVault({ files: THREE_FILES });
     await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
     await pressButton(/^Show files/);
@@ -128,7 +133,7 @@ describe('scan', () => {
     let batchCount = 0;
     fileSystem.readFiles = paths =>
       batchCount++ < completedBatchCount ? readFiles(paths) : new Promise(() => undefined);
-    await chooseFolder();
+    await chooseDirectory();
   }
 
   test('a scan without results yet shows a loading state', async () => {
@@ -145,7 +150,7 @@ describe('scan', () => {
   test('a failed first scan can be repeated', async () => {
     const { fileSystem } = await renderApp({ files: THREE_FILES });
     fileSystem.failNext('listFiles', 'ioFailure');
-    await chooseFolder();
+    await chooseDirectory();
     expect(screen.getByText('Your folder couldn’t be read')).toBeOnTheScreen();
     await pressButton('Rescan');
     expect(await screen.findByText('a')).toBeOnTheScreen();
@@ -164,7 +169,7 @@ describe('cloud files', () => {
   async function renderCloudFile(status) {
     const { fileSystem } = await renderApp({ files: { 'Taxes.md': TAGGED } });
     fileSystem.setDownloadStatus('Taxes.md', status);
-    await chooseFolder();
+    await chooseDirectory();
     return fileSystem;
   }
 

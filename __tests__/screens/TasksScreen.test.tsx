@@ -1,7 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TAGGED } from '../support/createTestStore';
 import { getCircle, getTaskRow, getTaskTexts } from '../support/fileList';
-import { chooseFolder, flushPromises, renderApp, renderAppWithVault } from '../support/renderApp';
+import {
+  chooseDirectory,
+  flushPromises,
+  renderApp,
+  renderAppWithVault,
+} from '../support/renderApp';
 import { pressTab, renderTasksTab, searchTasks, tickTask } from '../support/tasksTab';
 import { advanceClock, installFakeClock, pressButton } from './capture/captureSheet';
 
@@ -177,7 +182,7 @@ describe('without rows', () => {
   test('the tab says that it is scanning', async () => {
     const { fileSystem } = await renderApp({ files: { 'a.md': `${TAGGED}- [ ] A\n` } });
     fileSystem.readFiles = () => new Promise(() => undefined);
-    await chooseFolder();
+    await chooseDirectory();
     await pressTab('Tasks');
     expect(screen.getByText('They appear here as they are found.')).toBeOnTheScreen();
   });
@@ -185,7 +190,7 @@ describe('without rows', () => {
   test('the tab keeps looking while its only file downloads', async () => {
     const { fileSystem } = await renderApp({ files: { 'a.md': `${TAGGED}- [ ] A\n` } });
     fileSystem.setDownloadStatus('a.md', 'downloading');
-    await chooseFolder();
+    await chooseDirectory();
     await pressTab('Tasks');
     expect(screen.getByText('They appear here as they are found.')).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import {
-  chooseFolder,
+  chooseDirectory,
   flushPromises,
   relaunchApp,
   renderApp,
@@ -39,7 +39,7 @@ test('a second attempt after a picker error opens Lists', async () => {
   const { fileSystem } = await renderApp({ files });
   fileSystem.failNext('pickDirectory', 'permissionDenied');
   await pressChooseFolder();
-  await chooseFolder();
+  await chooseDirectory();
   expect(await screen.findByText('Inbox')).toBeOnTheScreen();
 });
 
@@ -55,6 +55,6 @@ test('lost access returns to Welcome and names the directory', async () => {
 
 test('choosing the directory again after lost access restores Lists', async () => {
   await loseAccess();
-  await chooseFolder();
+  await chooseDirectory();
   expect(await screen.findByText('Inbox')).toBeOnTheScreen();
 });

@@ -9,25 +9,25 @@ const RAKE = `${TAGGED}- [ ] Rake\n`;
 let app;
 
 /** The scan's records are written some promise ticks after `flush` resolves its own write. */
-async function flush() {
+async function flushStore() {
   await app.persistor.flush();
   await new Promise(resolve => setTimeout(resolve));
 }
 
-async function relaunch() {
-  await flush();
+async function relaunchApp() {
+  await flushStore();
   return launchStore(app.services);
 }
 
 beforeEach(async () => {
   app = await createTestStore({ 'a.md': RAKE, 'b.md': RAKE });
   app.dispatch(settingsChanged({ placement: 'top' }));
-  await flush();
+  await flushStore();
 });
 
 it('restores the last scan without reading a file', async () => {
   const readFiles = jest.spyOn(app.fileSystem, 'readFiles');
-  const relaunchedApp = await relaunch();
+  const relaunchedApp = await relaunchApp();
   await relaunchedApp.dispatch(restoreVault());
   expect(relaunchedApp.getFile('a.md')).toEqual(app.getFile('a.md'));
   expect(readFiles).not.toHaveBeenCalled();
@@ -36,35 +36,35 @@ it('restores the last scan without reading a file', async () => {
 it('writes only the record of the edited file', async () => {
   const setMany = jest.spyOn(app.services.scanStorage, 'setMany');
   await app.dispatch(toggleTask(app.getTask('a.md', 'Rake')));
-  await flush();
+  await flushStore();
   expect(setMany.mock.calls.map(([records]) => Object.keys(records))).toEqual([['v1/a.md']]);
 });
 
 it('does not rewrite the records at launch', async () => {
   const setMany = jest.spyOn(app.services.scanStorage, 'setMany');
-  app = await relaunch();
-  await flush();
+  app = await relaunchApp();
+  await flushStore();
   expect(setMany).not.toHaveBeenCalled();
 });
 
 it('removes the record of a deleted file', async () => {
   app.fileSystem.deleteFile('a.md');
   await app.dispatch(scanVault());
-  expect((await relaunch()).getFileIds()).toEqual(['b.md']);
+  expect((await relaunchApp()).getFileIds()).toEqual(['b.md']);
 });
 
 it('saves a record with the next change after its save failed', async () => {
   jest.spyOn(app.services.scanStorage, 'setMany').mockRejectedValueOnce(new Error('Disk full'));
   await app.dispatch(toggleTask(app.getTask('a.md', 'Rake')));
-  await flush();
+  await flushStore();
   await app.dispatch(toggleTask(app.getTask('b.md', 'Rake')));
-  expect((await relaunch()).getTask('a.md', 'Rake').done).toBe(true);
+  expect((await relaunchApp()).getTask('a.md', 'Rake').done).toBe(true);
 });
 
 it('corrects a predicted edit whose write never ran', async () => {
   jest.spyOn(app.fileSystem, 'replaceFile').mockReturnValueOnce(new Promise(() => {}));
   void app.dispatch(toggleTask(app.getTask('a.md', 'Rake')));
-  const relaunchedApp = await relaunch();
+  const relaunchedApp = await relaunchApp();
   await relaunchedApp.dispatch(restoreVault());
   expect(relaunchedApp.getTask('a.md', 'Rake').done).toBe(false);
 });
@@ -80,19 +80,19 @@ describe.each([
   });
 
   it('is replaced by a rescan', async () => {
-    const relaunchedApp = await relaunch();
+    const relaunchedApp = await relaunchApp();
     await relaunchedApp.dispatch(restoreVault());
     expect(relaunchedApp.getTaskTexts('a.md')).toEqual(['Rake']);
   });
 
   it('costs no settings', async () => {
-    expect((await relaunch()).getState().settings.placement).toBe('top');
+    expect((await relaunchApp()).getState().settings.placement).toBe('top');
   });
 });
 
 it('rescans when the saved scan cannot be opened', async () => {
   jest.spyOn(app.services.scanStorage, 'getAllKeys').mockRejectedValueOnce(new Error('Corrupt'));
-  const relaunchedApp = await relaunch();
+  const relaunchedApp = await relaunchApp();
   await relaunchedApp.dispatch(restoreVault());
   expect(relaunchedApp.getFileIds()).toEqual(['a.md', 'b.md']);
 });

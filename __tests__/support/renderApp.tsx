@@ -30,7 +30,7 @@ export function renderApp(options: FakeServiceOptions = {}) {
 }
 
 /** Presses "Choose folder" on Welcome and waits until that screen has gone. */
-export async function chooseFolder() {
+export async function chooseDirectory() {
   await userEvent.press(await screen.findByRole('button', { name: 'Choose folder' }));
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Choose folder' })).toBeNull());
   await flushPromises();
@@ -39,7 +39,7 @@ export async function chooseFolder() {
 /** Renders the app and goes through Welcome to Lists. */
 export async function renderAppWithVault(options: FakeServiceOptions = {}) {
   const services = await renderApp(options);
-  await chooseFolder();
+  await chooseDirectory();
   return services;
 }
 

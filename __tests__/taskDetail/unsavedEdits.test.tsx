@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { goBack } from '../support/goBack';
-import { chooseFolder, relaunchApp } from '../support/renderApp';
+import { chooseDirectory, relaunchApp } from '../support/renderApp';
 import {
   getField,
   openBankTask,
@@ -143,7 +143,7 @@ describe('an interrupted edit', () => {
     const services = await openTaskAndEditNote();
     services.fileSystem.setAccessLost(true);
     await pressControl('Save');
-    await chooseFolder();
+    await chooseDirectory();
     await pressControl('Save');
     expect(readHomeBody(services)).toBe('- [ ] Call bank\n  Mine\n');
   });

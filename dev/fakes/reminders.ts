@@ -6,7 +6,7 @@ import {
   type FakePermissionOptions,
 } from './permission';
 
-export const sampleReminderLists: ReminderList[] = [
+const sampleReminderLists: ReminderList[] = [
   { id: 'personal', title: 'Personal' },
   { id: 'groceries', title: 'Groceries' },
   { id: 'work', title: 'Work' },

@@ -1,9 +1,9 @@
-import { captureScreen, chooseFolder, launchApp, test } from '../support';
+import { captureScreen, chooseDirectory, launchApp, test } from '../support';
 
 test('the tabs at 200% text', async ({ page }) => {
   await launchApp(page, { scenario: 'large-text' });
   await captureScreen(page, 'welcome-large-text');
-  await chooseFolder(page);
+  await chooseDirectory(page);
   await page.getByRole('button', { name: 'Home, folder' }).click();
   await captureScreen(page, 'lists-large-text');
   await page.getByRole('tab', { name: 'Tasks' }).click();

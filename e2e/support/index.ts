@@ -2,4 +2,4 @@ export { expect } from '@playwright/test';
 export { captureScreen } from './captureScreen';
 export { test } from './fixtures';
 export { dragTo, swipeBy } from './gestures';
-export { chooseFolder, launchApp, openVault } from './navigation';
+export { chooseDirectory, launchApp, openVault } from './navigation';

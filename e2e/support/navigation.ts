@@ -13,7 +13,7 @@ export async function launchApp(page: Page, options: LaunchOptions = {}): Promis
 }
 
 /** Presses "Choose folder" on Welcome and waits until that screen has gone. */
-export async function chooseFolder(page: Page): Promise<void> {
+export async function chooseDirectory(page: Page): Promise<void> {
   const button = page.getByRole('button', { name: 'Choose folder' });
   await button.click();
   await expect(button).toBeHidden();
@@ -22,5 +22,5 @@ export async function chooseFolder(page: Page): Promise<void> {
 /** Launches the app and goes through Welcome to Lists. */
 export async function openVault(page: Page, options: LaunchOptions = {}): Promise<void> {
   await launchApp(page, options);
-  await chooseFolder(page);
+  await chooseDirectory(page);
 }

@@ -8,7 +8,7 @@ const CAPTURE_URL = /^(?:app|tickjot):\/\/capture\/?(?:\?|$)/i;
 const TEXT_PARAMETER = /[?&]text=(.*)$/s;
 
 /** In UTF-16 code units. A huge capture could exceed the file size limit and block the queue. */
-export const MAX_CAPTURE_LENGTH = 20_000;
+const MAX_CAPTURE_LENGTH = 20_000;
 
 export type CaptureRejection = 'emptyText' | 'tooLong';
 

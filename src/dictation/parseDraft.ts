@@ -40,14 +40,14 @@ function trimPunctuation(text: string): string {
   return text.slice(0, keepsFullStop ? end + 1 : end).replace(LEADING_PUNCTUATION, '');
 }
 
-function capitalize(text: string): string {
+function capitalizeFirstWord(text: string): string {
   return text.replace(LOWER_CASE_WORD, word => word.charAt(0).toUpperCase() + word.slice(1));
 }
 
 /** Gives speech a capital and trims its punctuation. Typed text only loses its list marker. */
 export function formatSource(text: string, inputKind: InputKind): string {
   const item = text.trim().replace(LIST_MARKER, '');
-  return inputKind === 'typed' ? item : capitalize(trimPunctuation(item));
+  return inputKind === 'typed' ? item : capitalizeFirstWord(trimPunctuation(item));
 }
 
 function removePreamble(text: string): string {
@@ -82,7 +82,7 @@ export function parseDraft(source: string, options: DraftOptions): ParsedDraft {
 
   return {
     // "Tomorrow, call Jo" hands its capital on to the word that now comes first.
-    text: /^\p{Lu}/u.test(source) ? capitalize(text) : text,
+    text: /^\p{Lu}/u.test(source) ? capitalizeFirstWord(text) : text,
     dueDate: date?.value ?? null,
     flag: flag?.value ?? 'none',
     datePhrase: date?.phrase ?? null,

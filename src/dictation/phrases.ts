@@ -29,7 +29,7 @@ export interface Extraction<Value> {
   replacement: string;
 }
 
-export function maskVerbatimSpans(text: string): string {
+function maskVerbatimSpans(text: string): string {
   return text.replace(VERBATIM_SPAN, span => '_'.repeat(span.length));
 }
 

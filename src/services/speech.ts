@@ -1,18 +1,15 @@
 import type { PermissionGate } from './permission';
 import type { Unsubscribe } from './subscription';
 
-export const SPEECH_ERROR_CODES = [
-  'audioInputUnavailable',
-  'dictationDisabled',
-  'interrupted',
-  'languageUnavailable',
-  'noSpeech',
-  'permissionDenied',
-  'recognitionFailed',
-  'recognizerBusy',
-] as const;
-
-export type SpeechErrorCode = (typeof SPEECH_ERROR_CODES)[number];
+export type SpeechErrorCode =
+  | 'audioInputUnavailable'
+  | 'dictationDisabled'
+  | 'interrupted'
+  | 'languageUnavailable'
+  | 'noSpeech'
+  | 'permissionDenied'
+  | 'recognitionFailed'
+  | 'recognizerBusy';
 
 /** A recognition result as the platform reports it: after a pause, `transcript` may restart. */
 export interface SpeechResult {

@@ -1,4 +1,4 @@
-export { confettiColors, type ColorName, type Tone, type ToneName } from './colors';
+export { confettiColors, type ColorName, type ToneName } from './colors';
 export { fonts, fontSources } from './fonts';
 export { radii, shadows, sizes, spacing } from './metrics';
 export {
