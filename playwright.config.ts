@@ -44,7 +44,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.{ts,mts}', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts', testIgnore: 'screenshots/**' },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

@@ -1,4 +1,4 @@
-import { startTemporaryServer, type TemporaryServer } from '../server/dev/temporaryServer.js';
+import type { TemporaryServer } from '../server/dev/temporaryServer.js';
 import { expect, openVault, test as baseTest } from './support';
 import { openFeedback, sendFeedback } from './support/feedback';
 
@@ -6,6 +6,8 @@ const MESSAGE = 'Größer, bitte: C++ & 50% 🌱';
 
 const test = baseTest.extend<{ server: TemporaryServer }>({
   server: async ({ previewOrigin }, use) => {
+    // The server is an ES module, which this CommonJS file cannot import statically on Node 20.
+    const { startTemporaryServer } = await import('../server/dev/temporaryServer.js');
     const environment = { CORS_ALLOWED_ORIGINS: previewOrigin, LOG_LEVEL: 'silent' };
     const server = await startTemporaryServer(environment);
     await use(server);
